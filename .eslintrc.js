@@ -28,6 +28,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: {'import/ignore': ['node_modules']},
   ignorePatterns: ['build/', 'vendor/', 'ios/', 'android/', '!.*.js'],
   rules: {
     curly: 'error',

@@ -12,7 +12,7 @@ export type GateIntent =
   | {type: 'extendSession'}
   | {type: 'openProfile'; profileId: string}
   | {type: 'reviewPlusEnd'}
-  | {type: 'openSystemSettings'}
+  | {type: 'requestFullAccess'}
   | {type: 'changeLimitedSelection'}
   | {type: 'resetData'};
 

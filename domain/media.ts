@@ -25,7 +25,8 @@ export interface Album {
   /** Empty when the platform reports no name. */
   title: string;
   count: number;
-  cover: Omit<MediaItem, 'isCloudOnly'>;
+  /** The newest item; null when the album is empty. */
+  cover: Omit<MediaItem, 'isCloudOnly'> | null;
 }
 
 /** An item matches when it passes all three restrictions. */

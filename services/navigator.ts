@@ -1,3 +1,4 @@
+import type {ComponentType} from 'react';
 import type {Unsubscribe} from './emitter';
 
 type NoParams = Record<never, never>;
@@ -81,22 +82,32 @@ export interface ScreenOptions {
   statusBar: 'light' | 'dark' | 'hidden';
   topBar: {
     title: string;
-    button: {type: 'back' | 'close'; label: string; onPress: () => void};
+    button: {type: 'back' | 'close'; label: string};
   } | null;
 }
 
+/** Commands run in the order in which they are called. */
 export interface Navigator {
+  /** `Host` renders any of the screens, each as its own React root. */
+  registerScreens(
+    names: ScreenName[],
+    Host: ComponentType<{route: Route}>,
+  ): void;
+  /** Fires when a root is needed: at launch, and for each new Android activity. */
+  addLaunchListener(listener: () => void): void;
   /** Also removes the modal stack. */
-  setRoot(name: RootScreenName): Promise<void>;
+  setRoot(name: RootScreenName): void;
   /** Shows the modal stack with only this screen, or dismisses it for null. */
-  setModal(name: ModalScreenName | null): Promise<void>;
+  setModal(name: ModalScreenName | null): void;
   /** Has no effect without a modal stack. */
   pushScreen<Name extends PushedScreenName>(
     name: Name,
     params: ScreenParams[Name],
-  ): Promise<void>;
-  popScreen(): Promise<void>;
+  ): void;
+  popScreen(): void;
   setScreenOptions(routeId: string, options: ScreenOptions): void;
+  /** Reports presses of the top bar's close button. */
+  addCloseListener(listener: () => void): void;
   /** The newest listener consumes Android's back button. */
   addBackListener(listener: () => void): Unsubscribe;
 }

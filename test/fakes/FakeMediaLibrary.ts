@@ -103,16 +103,14 @@ export class FakeMediaLibrary implements MediaLibrary {
       return [];
     }
     const albums = new Map<string, Album>();
-    for (const asset of this.findAssets(ALL_ASSETS_QUERY)) {
-      for (const id of asset.albumIds) {
-        const album = albums.get(id) ?? {
-          id,
-          title: id,
-          count: 0,
-          cover: asset.item,
-        };
-        album.count += 1;
+    for (const {item, albumIds} of this.assets) {
+      for (const id of albumIds) {
+        const album = albums.get(id) ?? {id, title: id, count: 0, cover: null};
         albums.set(id, album);
+        if (!this.state.removedAssetIds.includes(item.id)) {
+          album.count += 1;
+          album.cover ??= item;
+        }
       }
     }
     return [...albums.values()].filter(album => this.hasAlbum(album.id));
@@ -210,7 +208,10 @@ export class FakeMediaLibrary implements MediaLibrary {
 
   private findAssets({albumIds, assetIds, type}: AssetQuery) {
     const {permissionStatus, limitedAssetCount, removedAssetIds} = this.state;
-    let assets = hasLibraryAccess(permissionStatus) ? this.assets : [];
+    if (!hasLibraryAccess(permissionStatus) || assetIds?.length === 0) {
+      return [];
+    }
+    let assets = this.assets;
     if (permissionStatus === 'limited') {
       assets = assets.slice(0, limitedAssetCount);
     }
