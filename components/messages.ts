@@ -1,0 +1,31 @@
+import {defineScopedMessages} from '../helpers/scopedMessages';
+
+export const commonMessages = defineScopedMessages('common', {
+  appName: 'Peekahoo',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  continue: 'Continue',
+  retry: 'Try again',
+  loading: 'Loading',
+  on: 'On',
+  off: 'Off',
+  parents: 'Parents',
+  plus: 'Plus',
+  needsPlus: 'Needs Plus',
+  defaultProfileName: 'Family',
+  allPhotos: 'All photos',
+  openSettings: 'Open Settings',
+  allowAccess: 'Allow photo access',
+  changeSelection: 'Change selection',
+  minutes: '{count, plural, one {# minute} other {# minutes}}',
+  minutesShort: '{count, number} min',
+  seconds: '{count, plural, one {# second} other {# seconds}}',
+  itemCount: '{count, plural, one {# item} other {# items}}',
+  albumCount: '{count, plural, =0 {No albums} one {# album} other {# albums}}',
+  mediaCount:
+    '{filter, select, photo {{count, plural, one {# photo} other {# photos}}} video {{count, plural, one {# video} other {# videos}}} other {{count, plural, one {# photo or video} other {# photos and videos}}}}',
+  writeFailureTitle: 'Changes aren’t saved yet',
+  writeFailureBody:
+    'This phone may be out of space. Free some up, then try again.',
+});

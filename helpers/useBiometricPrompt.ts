@@ -1,0 +1,40 @@
+import {useCallback, useEffect, useRef} from 'react';
+import {useIntl} from 'react-intl';
+import type {AuthenticationPrompt} from '../services/device';
+import {useServices} from '../services/services';
+import {useStoreDispatch} from '../store/hooks';
+import type {Thunk} from '../store/thunk';
+import {messages} from './messages';
+import {useAsyncData} from './useAsyncData';
+
+type PromptThunk<Result> = (
+  prompt: AuthenticationPrompt,
+  signal: AbortSignal,
+) => Thunk<Promise<Result>>;
+
+/** Dispatches `promptThunk` with localised texts, and aborts a pending prompt on unmount. */
+export const useBiometricPrompt = <Result>(
+  promptThunk: PromptThunk<Result>,
+) => {
+  const {deviceAuthenticator} = useServices();
+  const {formatMessage} = useIntl();
+  const dispatch = useStoreDispatch();
+  const controllerRef = useRef<AbortController>(null);
+  const availability = useAsyncData(
+    useCallback(() => deviceAuthenticator.isAvailable(), [deviceAuthenticator]),
+  );
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const showPrompt = useCallback(() => {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    const prompt = {
+      title: formatMessage(messages.title),
+      cancelLabel: formatMessage(messages.cancel),
+    };
+    return dispatch(promptThunk(prompt, controllerRef.current.signal));
+  }, [dispatch, formatMessage, promptThunk]);
+
+  return {isAvailable: availability.data, showPrompt};
+};

@@ -1,0 +1,1 @@
+export const GERMAN_VIEWER_MESSAGES: Record<string, string> = {};
