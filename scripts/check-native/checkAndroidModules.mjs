@@ -2,32 +2,37 @@ import {ANDROID_SOURCE_DIRECTORY, listFiles, readCode} from './files.mjs';
 import {runCodegen} from './runCodegen.mjs';
 import {listModuleNames} from './specs.mjs';
 
+const JAVA_METHOD = /public abstract (@Nullable )?(\w+) (\w+)\((.*)\);/g;
+const JAVA_PARAMETER = /(@Nullable )?(\w+) \w+/g;
+const KOTLIN_OVERRIDE = /override fun (\w+)\(([^)]*)\)(?:: (\w+\??))?/g;
+const KOTLIN_PARAMETER = /: (\w+\??)/g;
 const KOTLIN_PRIMITIVES = {boolean: 'Boolean', double: 'Double', void: 'Unit'};
 
-const convertJavaType = javaType => KOTLIN_PRIMITIVES[javaType] ?? javaType;
+const convertJavaType = (javaType, nullableAnnotation) =>
+  (KOTLIN_PRIMITIVES[javaType] ?? javaType) + (nullableAnnotation ? '?' : '');
 
 const formatSignature = (name, parameterTypes, returnType) =>
   `${name}(${parameterTypes.join(', ')}): ${returnType}`;
 
 /** The abstract methods of a generated Java spec, as Kotlin signatures. */
 const parseSpecSignatures = javaCode =>
-  [
-    ...javaCode.matchAll(
-      /public abstract (?:@Nullable )?(\w+) (\w+)\((.*)\);/g,
-    ),
-  ].map(([, returnType, name, parameters]) => {
-    const parameterTypes = [
-      ...parameters.matchAll(/(@Nullable )?(\w+) \w+/g),
-    ].map(
-      ([, nullable, type]) => convertJavaType(type) + (nullable ? '?' : ''),
-    );
-    return formatSignature(name, parameterTypes, convertJavaType(returnType));
-  });
+  [...javaCode.matchAll(JAVA_METHOD)].map(
+    ([, returnAnnotation, returnType, name, parameters]) => {
+      const parameterTypes = [...parameters.matchAll(JAVA_PARAMETER)].map(
+        ([, annotation, type]) => convertJavaType(type, annotation),
+      );
+      return formatSignature(
+        name,
+        parameterTypes,
+        convertJavaType(returnType, returnAnnotation),
+      );
+    },
+  );
 
 const parseOverrideSignatures = kotlinCode =>
-  [...kotlinCode.matchAll(/override fun (\w+)\(([^)]*)\)(?:: (\w+))?/g)].map(
+  [...kotlinCode.matchAll(KOTLIN_OVERRIDE)].map(
     ([, name, parameters, returnType = 'Unit']) => {
-      const parameterTypes = [...parameters.matchAll(/: (\w+\??)/g)].map(
+      const parameterTypes = [...parameters.matchAll(KOTLIN_PARAMETER)].map(
         ([, type]) => type,
       );
       return formatSignature(name, parameterTypes, returnType);

@@ -1,7 +1,10 @@
+import {fileURLToPath} from 'node:url';
 import {Language, Parser} from 'web-tree-sitter';
 import {IOS_DIRECTORY, listFiles, readText} from './files.mjs';
 
-const GRAMMAR_PATH = 'node_modules/tree-sitter-objc/tree-sitter-objc.wasm';
+const GRAMMAR_PATH = fileURLToPath(
+  import.meta.resolve('tree-sitter-objc/tree-sitter-objc.wasm'),
+);
 
 /** The innermost nodes that contain a syntax error or stand for a missing token. */
 const findErrorNodes = node => {
