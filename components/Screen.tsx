@@ -1,4 +1,4 @@
-import {type PropsWithChildren, useLayoutEffect} from 'react';
+import {type PropsWithChildren, useEffect} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useRoute} from '../helpers/route';
@@ -28,7 +28,7 @@ export const Screen = ({
   const backgroundColor = useColors()[background];
   const isTopEdgeDark = useThemeName() === 'dark' || title !== undefined;
 
-  useLayoutEffect(() => {
+  useEffect(() => {
     const type = isModalScreen(route.name) ? 'close' : 'back';
     const label = formatMessage(commonMessages[type]);
     navigator.setScreenOptions(route.id, {
@@ -39,7 +39,8 @@ export const Screen = ({
   }, [
     navigator,
     formatMessage,
-    route,
+    route.id,
+    route.name,
     backgroundColor,
     statusBar,
     isTopEdgeDark,
