@@ -50,7 +50,7 @@ export interface MediaLibrary {
   /** Resolves when the system's picker for limited access has closed. */
   presentLimitedPicker(): Promise<void>;
   openSystemSettings(): Promise<void>;
-  /** Albums that hold at least one photo or video. */
+  /** Includes empty albums, so an album that is absent has been deleted. */
   listAlbums(): Promise<Album[]>;
   getAssets(request: AssetPageRequest): Promise<AssetPage>;
   releaseSnapshot(snapshotId: string): void;

@@ -25,7 +25,7 @@ type NativeAlbum = {
   title: string;
   count: number;
   /** The newest item. Its cloud state is not probed. */
-  cover: NativeMediaItem;
+  cover: NativeMediaItem | null;
 };
 
 type NativeSnapshotPage = {
