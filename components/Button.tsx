@@ -5,7 +5,7 @@ import {Icon, type IconName} from './icons/Icon';
 import {Touchable} from './Touchable';
 
 type ButtonVariant =
-  'primary' | 'secondary' | 'text' | 'danger' | 'translucent';
+  'primary' | 'secondary' | 'text' | 'danger' | 'dangerText' | 'translucent';
 
 const VARIANT_COLORS: Record<
   ButtonVariant,
@@ -15,6 +15,7 @@ const VARIANT_COLORS: Record<
   secondary: {fill: 'accentContainer', content: 'accent'},
   text: {content: 'accent'},
   danger: {fill: 'danger', content: 'onAccent'},
+  dangerText: {content: 'danger'},
   translucent: {fill: 'translucentControl', content: 'white'},
 };
 

@@ -5,7 +5,7 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './icons/Icon';
 
 const TONE_COLORS = {
-  info: 'accentContainer',
+  info: 'surface',
   warning: 'warningContainer',
   success: 'successContainer',
 } satisfies Record<string, ColorToken>;

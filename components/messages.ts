@@ -8,12 +8,15 @@ export const commonMessages = defineScopedMessages('common', {
   continue: 'Continue',
   retry: 'Try again',
   loading: 'Loading',
+  decrease: 'Decrease {label}',
+  increase: 'Increase {label}',
+  libraryErrorTitle: 'Couldn’t load your photos',
+  libraryErrorBody: 'The photo library didn’t answer.',
   on: 'On',
   off: 'Off',
   parents: 'Parents',
   plus: 'Plus',
   needsPlus: 'Needs Plus',
-  defaultProfileName: 'Family',
   allPhotos: 'All photos',
   openSettings: 'Open Settings',
   allowAccess: 'Allow photo access',
@@ -25,6 +28,11 @@ export const commonMessages = defineScopedMessages('common', {
   albumCount: '{count, plural, =0 {No albums} one {# album} other {# albums}}',
   mediaCount:
     '{filter, select, photo {{count, plural, one {# photo} other {# photos}}} video {{count, plural, one {# video} other {# videos}}} other {{count, plural, one {# photo or video} other {# photos and videos}}}}',
+  limitedAccessTitle: 'Access is limited',
+  limitedAccessBody:
+    'Peekahoo sees only the photos you selected. To use albums, allow all photos in Settings.',
+  noAccessTitle: 'No access to photos',
+  noAccessBody: 'Nothing can be shown until you allow it.',
   writeFailureTitle: 'Changes aren’t saved yet',
   writeFailureBody:
     'This phone may be out of space. Free some up, then try again.',

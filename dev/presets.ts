@@ -78,10 +78,7 @@ const createEntitlement = (status: PlusStatus): Entitlement => {
 };
 
 const createStoredState = (preset: Preset): StoredState => {
-  const defaultProfile = buildDefaultProfile(
-    'Family',
-    new Date().toISOString(),
-  );
+  const defaultProfile = buildDefaultProfile(new Date().toISOString());
   const childProfiles = (preset.childProfiles ?? []).map((profile, index) => ({
     ...defaultProfile,
     id: profile.name,

@@ -1,4 +1,5 @@
 import type {MediaFilter} from './media';
+import type {Locale} from './settings';
 
 export const PROFILE_COLORS = [
   '#6655E0',
@@ -16,6 +17,12 @@ export const SESSION_LIMIT_MIN_RANGE = {min: 1, max: 60};
 export const SLEEP_TIMER_MIN_RANGE = {min: 5, max: 120};
 
 export const DEFAULT_PROFILE_ID = '00000000-0000-4000-8000-000000000000';
+
+/** The English name is stored. Until the parent renames the profile, it is shown translated. */
+const DEFAULT_PROFILE_NAMES: Record<Locale, string> = {
+  en: 'Family',
+  de: 'Familie',
+};
 
 /** The display and timer options of a profile. All of them need Plus. */
 export interface ViewerOptions {
@@ -61,13 +68,10 @@ export const BASIC_VIEWER_OPTIONS: ViewerOptions = {
   sleepTimerMin: null,
 };
 
-export const buildDefaultProfile = (
-  name: string,
-  createdAt: string,
-): Profile => ({
+export const buildDefaultProfile = (createdAt: string): Profile => ({
   ...BASIC_VIEWER_OPTIONS,
   id: DEFAULT_PROFILE_ID,
-  name,
+  name: DEFAULT_PROFILE_NAMES.en,
   color: PROFILE_COLORS[0],
   isDefault: true,
   requiresPin: false,
@@ -97,3 +101,8 @@ export const buildChildProfile = (
 /** True when the end of Plus would widen what this profile lets a child see. */
 export const isRestrictedProfile = (profile: Profile): boolean =>
   profile.sourceMode === 'albums' || profile.requiresPin;
+
+export const localizeProfile = (profile: Profile, locale: Locale): Profile =>
+  profile.isDefault && profile.name === DEFAULT_PROFILE_NAMES.en
+    ? {...profile, name: DEFAULT_PROFILE_NAMES[locale]}
+    : profile;

@@ -5,7 +5,7 @@ export type DataLoader<Data> = (signal: AbortSignal) => Promise<Data>;
 interface LoadResult<Data> {
   loadData: DataLoader<Data>;
   data?: Data;
-  hasFailed: boolean;
+  status: 'ready' | 'failed';
 }
 
 /**
@@ -27,8 +27,8 @@ export const useAsyncData = <Data>(
       }
     };
     loadData(controller.signal).then(
-      data => applyResult({data, hasFailed: false}),
-      () => applyResult({hasFailed: true}),
+      data => applyResult({data, status: 'ready'}),
+      () => applyResult({status: 'failed'}),
     );
     return () => controller.abort();
   }, [loadData, refreshKey, retryCount]);
@@ -37,7 +37,7 @@ export const useAsyncData = <Data>(
 
   return {
     data: currentResult?.data,
-    hasFailed: currentResult?.hasFailed ?? false,
+    status: currentResult?.status ?? ('loading' as const),
     retryLoad: () => {
       setResult(null);
       setRetryCount(count => count + 1);

@@ -1,11 +1,9 @@
 import {useCallback, useEffect, useRef} from 'react';
 import {useIntl} from 'react-intl';
 import type {AuthenticationPrompt} from '../services/device';
-import {useServices} from '../services/services';
 import {useStoreDispatch} from '../store/hooks';
 import type {Thunk} from '../store/thunk';
 import {messages} from './messages';
-import {useAsyncData} from './useAsyncData';
 
 type PromptThunk<Result> = (
   prompt: AuthenticationPrompt,
@@ -16,17 +14,13 @@ type PromptThunk<Result> = (
 export const useBiometricPrompt = <Result>(
   promptThunk: PromptThunk<Result>,
 ) => {
-  const {deviceAuthenticator} = useServices();
   const {formatMessage} = useIntl();
   const dispatch = useStoreDispatch();
   const controllerRef = useRef<AbortController>(null);
-  const availability = useAsyncData(
-    useCallback(() => deviceAuthenticator.isAvailable(), [deviceAuthenticator]),
-  );
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const showPrompt = useCallback(() => {
+  return useCallback(() => {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const prompt = {
@@ -35,6 +29,4 @@ export const useBiometricPrompt = <Result>(
     };
     return dispatch(promptThunk(prompt, controllerRef.current.signal));
   }, [dispatch, formatMessage, promptThunk]);
-
-  return {isAvailable: availability.data, showPrompt};
 };

@@ -1,14 +1,10 @@
 import {useCallback} from 'react';
-import {isSkippedCloudItem} from '../domain/cloudPolicy';
 import type {AssetQuery, MediaItem} from '../domain/media';
 import type {AssetPage, MediaLibrary} from '../services/mediaLibrary';
 import {useServices} from '../services/services';
-import {
-  selectExcludedAssets,
-  selectExclusionMatcher,
-} from '../store/exclusions';
+import {selectExcludedAssets} from '../store/exclusions';
 import {useStoreSelector} from '../store/hooks';
-import {selectAppSettings} from '../store/settings';
+import {selectSkipMatcher} from '../store/skipSelectors';
 import {useLibraryData} from './useLibraryData';
 
 const COVER_PAGE_SIZE = 32;
@@ -39,15 +35,11 @@ export const useMediaSummary = ({
 }: Pick<AssetQuery, 'albumIds' | 'type'>) => {
   const {mediaLibrary} = useServices();
   const excludedAssets = useStoreSelector(selectExcludedAssets);
-  const isExcluded = useStoreSelector(selectExclusionMatcher);
-  const cloudDownload = useStoreSelector(
-    state => selectAppSettings(state).cloudDownload,
-  );
+  const isSkipped = useStoreSelector(selectSkipMatcher);
 
   const loadSummary = useCallback(async () => {
     const query = {albumIds, assetIds: null, type};
-    const isAllowed = (item: MediaItem) =>
-      !isExcluded(item) && !isSkippedCloudItem(item, cloudDownload);
+    const isAllowed = (item: MediaItem) => !isSkipped(item);
 
     const firstPage = await mediaLibrary.getAssets({
       ...query,
@@ -66,7 +58,7 @@ export const useMediaSummary = ({
     } finally {
       mediaLibrary.releaseSnapshot(firstPage.next.snapshotId);
     }
-  }, [mediaLibrary, albumIds, type, excludedAssets, isExcluded, cloudDownload]);
+  }, [mediaLibrary, albumIds, type, excludedAssets, isSkipped]);
 
   return useLibraryData(loadSummary).data;
 };

@@ -15,18 +15,20 @@ export const exclusionsSlice = createSlice({
   name: 'excludedAssets',
   initialState,
   reducers: {
-    excludeAsset: (excludedAssets, action: PayloadAction<ExcludedAsset>) => {
-      excludedAssets.push(createExcludedAsset(action.payload));
-    },
-    includeAsset: (excludedAssets, action: PayloadAction<ExcludedAsset>) => {
-      const isSameAsset = createExclusionMatcher([action.payload]);
-      return excludedAssets.filter(asset => !isSameAsset(asset));
+    toggleExclusion: (
+      excludedAssets,
+      {payload: asset}: PayloadAction<ExcludedAsset>,
+    ) => {
+      const isSameAsset = createExclusionMatcher([asset]);
+      return excludedAssets.some(isSameAsset)
+        ? excludedAssets.filter(excludedAsset => !isSameAsset(excludedAsset))
+        : [...excludedAssets, createExcludedAsset(asset)];
     },
   },
   selectors: {selectExcludedAssets: excludedAssets => excludedAssets},
 });
 
-export const {excludeAsset, includeAsset} = exclusionsSlice.actions;
+export const {toggleExclusion} = exclusionsSlice.actions;
 export const {selectExcludedAssets} = exclusionsSlice.selectors;
 
 export const selectExclusionMatcher = createSelector(

@@ -1,12 +1,19 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getEffectiveSettings} from '../domain/effectiveSettings';
-import {isRestrictedProfile, type Profile} from '../domain/profile';
+import {
+  isRestrictedProfile,
+  localizeProfile,
+  type Profile,
+} from '../domain/profile';
 import {type Locale, resolveLocale} from '../domain/settings';
 import {selectLanguageTag, selectTrialDaysLeft} from './device';
 import {selectEntitlement} from './entitlement';
 import {selectDefaultProfile, selectProfiles} from './profiles';
 import type {StoreState} from './rootReducer';
 import {selectAppSettings} from './settings';
+
+export const selectResolvedLocale = (state: StoreState): Locale =>
+  resolveLocale(selectAppSettings(state).language, selectLanguageTag(state));
 
 export type PlusStatus =
   'trialOffered' | 'trialRunning' | 'trialUsed' | 'purchased';
@@ -35,9 +42,11 @@ export const selectIsBiometricsActive = (state: StoreState): boolean =>
   selectIsPlusActive(state) && selectAppSettings(state).biometricsEnabled;
 
 export const selectUsableProfiles = createSelector(
-  [selectProfiles, selectIsPlusActive],
-  (profiles, isPlusActive) =>
-    profiles.filter(profile => isPlusActive || profile.isDefault),
+  [selectProfiles, selectIsPlusActive, selectResolvedLocale],
+  (profiles, isPlusActive, locale) =>
+    profiles
+      .filter(profile => isPlusActive || profile.isDefault)
+      .map(profile => localizeProfile(profile, locale)),
 );
 
 /** Falls back to the default profile when `profileId` is deleted or needs Plus. */
@@ -64,6 +73,3 @@ export const selectEffectiveSettings = createSelector(
   [selectUsableProfile, selectAppSettings, selectIsPlusActive],
   getEffectiveSettings,
 );
-
-export const selectResolvedLocale = (state: StoreState): Locale =>
-  resolveLocale(selectAppSettings(state).language, selectLanguageTag(state));

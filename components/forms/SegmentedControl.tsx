@@ -18,6 +18,7 @@ export const SegmentedControl = <Value extends string | number>({
   onChange,
 }: ChoiceProps<Value> & {label: string}) => {
   const styles = useThemedStyles(themedStyles);
+  const minWidth = `${Math.floor(99 / options.length)}%` as const;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -28,7 +29,7 @@ export const SegmentedControl = <Value extends string | number>({
           aria-checked={option === value}
           aria-label={getOptionLabel(option)}
           onPress={() => onChange(option)}
-          style={styles.segment}>
+          style={[styles.segment, {minWidth}]}>
           <View style={[styles.fill, option === value && styles.selectedFill]}>
             <AppText
               variant="label"
@@ -53,7 +54,6 @@ const themedStyles = createThemedStyles(colors => ({
   },
   segment: {
     flexGrow: 1,
-    minWidth: '33%',
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
     padding: 4,
@@ -61,7 +61,7 @@ const themedStyles = createThemedStyles(colors => ({
   fill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     borderRadius: 20,
     overflow: 'hidden',
   },

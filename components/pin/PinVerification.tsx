@@ -43,7 +43,7 @@ export const PinVerification = ({
   const [enteredDigits, setEnteredDigits] = useState('');
   const [error, setError] = useState<Message | null>(null);
 
-  if (pinLength.hasFailed) {
+  if (pinLength.status === 'failed') {
     return (
       <OwlMessage
         owl="curious"

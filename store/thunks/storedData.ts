@@ -66,9 +66,9 @@ export const loadStoredData = (): Thunk<Promise<void>> => async dispatch => {
 };
 
 const createInitialData =
-  (defaultProfileName: string): Thunk =>
+  (): Thunk =>
   (dispatch, _getState, {clock}) => {
-    const profile = buildDefaultProfile(defaultProfileName, getIsoTime(clock));
+    const profile = buildDefaultProfile(getIsoTime(clock));
     dispatch(initializeProfiles(profile));
     dispatch(updateSettings({onboarded: true}));
   };
@@ -80,20 +80,19 @@ export const flushStoredData =
 
 /** Rejects when the PIN cannot be stored. */
 export const completeOnboarding =
-  (pin: string, defaultProfileName: string): Thunk<Promise<void>> =>
+  (pin: string): Thunk<Promise<void>> =>
   async dispatch => {
     await dispatch(savePin(pin));
-    dispatch(createInitialData(defaultProfileName));
+    dispatch(createInitialData());
     await dispatch(flushStoredData());
   };
 
 /** Replaces corrupt data with defaults. The PIN is kept. */
 export const resetStoredData =
-  (defaultProfileName: string): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  (): Thunk<Promise<void>> => async (dispatch, getState) => {
     if (selectIsGatePassed(getState())) {
       dispatch(closeGate());
-      dispatch(createInitialData(defaultProfileName));
+      dispatch(createInitialData());
       await dispatch(applyStoredState(null));
     }
   };

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import type {Profile} from '../domain/profile';
-import {getProfileInitial} from '../domain/profileName';
-import {AppText} from './AppText';
+import type {Profile} from '../../domain/profile';
+import {getProfileInitial} from '../../domain/profileName';
+import {AppText} from '../AppText';
 
 interface ProfileAvatarProps extends Pick<Profile, 'name' | 'color'> {
   size: number;

@@ -1,0 +1,41 @@
+import {defineScopedMessages} from '../../helpers/scopedMessages';
+
+export const messages = defineScopedMessages('profile', {
+  settingsFor: 'Settings for {name}',
+  name: 'Name',
+  emptyNameError: 'Enter a name.',
+  tooLongNameError:
+    'That name is too long. Use {maxLength} characters at most.',
+  color: 'Colour',
+  colorName:
+    '{index, select, 0 {Indigo} 1 {Pink} 2 {Orange} 3 {Green} 4 {Blue} other {Purple}}',
+  media: 'Media',
+  albums: 'Albums',
+  preview: 'Preview and hide',
+  previewDescription: 'See exactly what your child will see',
+  filter: 'Show',
+  allFilter: 'All',
+  photoFilter: 'Photos',
+  videoFilter: 'Videos',
+  timers: 'Timers',
+  timersFootnote:
+    'Whichever runs out first ends viewing gently. Only you can add more time.',
+  sessionLimit: 'Time limit',
+  sleepTimer: 'Sleep timer',
+  display: 'Display',
+  thumbnails: 'Thumbnails',
+  thumbnailsDescription: 'Small pictures along the bottom',
+  quietMode: 'Quiet mode',
+  quietModeDescription: 'No thumbnails, times or controls',
+  photoFit: 'Photo size',
+  fit: 'Whole photo',
+  fill: 'Fill screen',
+  background: 'Background',
+  black: 'Black',
+  ambient: 'Ambient',
+  startMuted: 'Start videos muted',
+  slideshow: 'Slideshow',
+  slideshowEnabled: 'Play automatically',
+  slideshowInterval: 'Interval',
+  slideshowRandom: 'Random order',
+});
