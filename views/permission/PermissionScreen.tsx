@@ -1,0 +1,100 @@
+import {useIntl} from 'react-intl';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {ButtonStack} from '../../components/ButtonStack';
+import {commonMessages} from '../../components/messages';
+import {OwlMessage} from '../../components/OwlMessage';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {ALL_ASSETS_QUERY} from '../../domain/media';
+import {useMediaSummary} from '../../helpers/useMediaSummary';
+import {selectPermissionStatus} from '../../store/device';
+import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
+import {updateSettings} from '../../store/settings';
+import {openGate} from '../../store/thunks/gate';
+import {messages} from './messages';
+
+const NoAccessContent = ({canPrompt}: {canPrompt: boolean}) => {
+  const {formatMessage} = useIntl();
+  const dispatch = useStoreDispatch();
+
+  return (
+    <>
+      <OwlMessage
+        owl="curious"
+        title={formatMessage(messages.deniedTitle)}
+        body={formatMessage(
+          canPrompt ? messages.undeterminedBody : messages.deniedBody,
+        )}
+      />
+      <ButtonStack>
+        <Button
+          label={formatMessage(
+            canPrompt
+              ? commonMessages.allowAccess
+              : commonMessages.openSettings,
+          )}
+          onPress={() => dispatch(openGate({type: 'requestFullAccess'}))}
+        />
+      </ButtonStack>
+    </>
+  );
+};
+
+const LimitedAccessContent = () => {
+  const {formatMessage} = useIntl();
+  const dispatch = useStoreDispatch();
+  const summary = useMediaSummary(ALL_ASSETS_QUERY);
+
+  return (
+    <>
+      <OwlMessage
+        owl="awake"
+        title={formatMessage(messages.limitedTitle)}
+        body={formatMessage(messages.limitedBody)}>
+        <AppText variant="bodyBold" isCentered>
+          {summary
+            ? formatMessage(commonMessages.mediaCount, {
+                filter: 'all',
+                count: summary.itemCount,
+              })
+            : ' '}
+        </AppText>
+      </OwlMessage>
+      <ButtonStack>
+        <Button
+          label={formatMessage(commonMessages.continue)}
+          onPress={() =>
+            dispatch(updateSettings({isLimitedAccessConfirmed: true}))
+          }
+        />
+        <Button
+          variant="secondary"
+          label={formatMessage(commonMessages.changeSelection)}
+          onPress={() => dispatch(openGate({type: 'changeLimitedSelection'}))}
+        />
+        <Button
+          variant="text"
+          label={formatMessage(commonMessages.openSettings)}
+          onPress={() => dispatch(openGate({type: 'requestFullAccess'}))}
+        />
+      </ButtonStack>
+    </>
+  );
+};
+
+export const PermissionScreen = () => {
+  const status = useStoreSelector(selectPermissionStatus);
+
+  return (
+    <Screen>
+      <ScrollContent>
+        {status === 'limited' ? (
+          <LimitedAccessContent />
+        ) : (
+          <NoAccessContent canPrompt={status === 'undetermined'} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+};
