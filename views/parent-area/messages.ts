@@ -1,0 +1,17 @@
+import {defineScopedMessages} from '../../helpers/scopedMessages';
+
+export const messages = defineScopedMessages('parentArea', {
+  children: 'Children',
+  protection: 'Protection',
+  app: 'App',
+  selectionDescription: 'Pick a few and hand over the phone',
+  trialOfferedTitle: 'Try Plus for free',
+  trialOfferedBody: 'Profiles, albums and timers for 7 days.',
+  trialRunningTitle: 'Plus trial',
+  trialUsedTitle: 'Get Plus',
+  trialUsedBody: 'Pay once. Your profiles are kept.',
+  purchasedTitle: 'Peekahoo Plus',
+  purchasedBody: 'Everything is unlocked. Thank you!',
+  plusValue:
+    '{status, select, purchased {Unlocked} trialRunning {Trial} other {Not active}}',
+});

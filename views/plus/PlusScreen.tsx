@@ -1,0 +1,64 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {ButtonStack} from '../../components/ButtonStack';
+import {type Feature, FeatureList} from '../../components/FeatureList';
+import {commonMessages} from '../../components/messages';
+import {PurchaseButtons} from '../../components/plus/PurchaseButtons';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {TRIAL_DAYS} from '../../domain/entitlement';
+import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
+import {selectPlusStatus} from '../../store/selectors';
+import {startTrial} from '../../store/thunks/trial';
+import {messages} from './messages';
+import {PlusHeader} from './PlusHeader';
+import {PlusStatusNotice} from './PlusStatusNotice';
+
+const FEATURES: Feature[] = [
+  {icon: 'team', title: messages.profilesTitle, body: messages.profilesBody},
+  {icon: 'hourglass', title: messages.timersTitle, body: messages.timersBody},
+  {
+    icon: 'play-square',
+    title: messages.slideshowTitle,
+    body: messages.slideshowBody,
+  },
+  {icon: 'scan', title: messages.parentsTitle, body: messages.parentsBody},
+];
+
+export const PlusScreen = () => {
+  const {formatMessage} = useIntl();
+  const dispatch = useStoreDispatch();
+  const status = useStoreSelector(selectPlusStatus);
+  const isTrialOffered = status === 'trialOffered';
+
+  return (
+    <Screen title={formatMessage(commonMessages.plus)}>
+      <ScrollContent header={<PlusHeader />}>
+        <View style={styles.features}>
+          <FeatureList features={FEATURES} />
+          {!isTrialOffered && <PlusStatusNotice status={status} />}
+        </View>
+        <ButtonStack>
+          {isTrialOffered && (
+            <Button
+              label={formatMessage(messages.startTrial, {count: TRIAL_DAYS})}
+              onPress={() => dispatch(startTrial())}
+            />
+          )}
+          {status !== 'purchased' && (
+            <PurchaseButtons isBuyPrimary={!isTrialOffered} />
+          )}
+          {isTrialOffered && (
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {formatMessage(messages.trialFootnote)}
+            </AppText>
+          )}
+        </ButtonStack>
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({features: {gap: 24, padding: 8}});

@@ -1,0 +1,5 @@
+import {defineScopedMessages} from '../../helpers/scopedMessages';
+
+export const messages = defineScopedMessages('viewing', {
+  title: 'Viewing',
+});
