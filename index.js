@@ -1,0 +1,4 @@
+import {createNativeServices} from './native/createNativeServices';
+import {startApp} from './navigation/startApp';
+
+startApp(createNativeServices());
