@@ -10,6 +10,9 @@ export interface PlaylistEntry {
   item: MediaItem;
 }
 
+export const getEntryKey = (entry: PlaylistEntry): string =>
+  String(entry.sequence);
+
 interface PageDemand {
   /** Items of the snapshot that this cycle has read. */
   readCount: number;

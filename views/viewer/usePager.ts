@@ -1,0 +1,63 @@
+import {useCallback, useEffect, useState} from 'react';
+import {isSkippedCloudItem} from '../../domain/cloudPolicy';
+import type {EffectiveSettings} from '../../domain/effectiveSettings';
+import type {MediaItem} from '../../domain/media';
+import {findEntryIndex} from '../../domain/playlist';
+import {usePlaylist} from '../../helpers/playlist/usePlaylist';
+import {startTimeout} from '../../services/clock';
+import {useServices} from '../../services/services';
+import {selectExclusionMatcher} from '../../store/exclusions';
+import {useStoreSelector} from '../../store/hooks';
+import {useSwipeGesture} from './carousel/useSwipeGesture';
+
+const LOOKAHEAD_COUNT = 10;
+const PAGE_RETRY_DELAY_MS = 3_000;
+
+export type Pager = ReturnType<typeof usePager>;
+
+/** The session's playlist, the current entry, and the gesture that changes it. */
+export const usePager = ({
+  query,
+  slideshowRandom,
+  cloudDownload,
+}: EffectiveSettings) => {
+  const {clock} = useServices();
+  const isExcluded = useStoreSelector(selectExclusionMatcher);
+  const isSkipped = useCallback(
+    (item: MediaItem) =>
+      isExcluded(item) || isSkippedCloudItem(item, cloudDownload),
+    [isExcluded, cloudDownload],
+  );
+  const playlist = usePlaylist({query, isRandom: slideshowRandom, isSkipped});
+  const {entries, status, loadThrough, retryLoad} = playlist;
+
+  // A sequence, unlike an index, keeps the current item when others are removed.
+  const [sequence, setSequence] = useState(0);
+  const index = findEntryIndex(entries, sequence);
+  const swipe = useSwipeGesture({
+    index,
+    pageCount: entries.length,
+    onIndexChange: useCallback(
+      (nextIndex: number) =>
+        setSequence(current => entries[nextIndex]?.sequence ?? current),
+      [entries],
+    ),
+  });
+
+  useEffect(() => {
+    if (status === 'ready') {
+      loadThrough(index + LOOKAHEAD_COUNT);
+    }
+  }, [status, index, loadThrough]);
+
+  const hasPageFailed = status === 'failed' && entries.length > 0;
+  useEffect(
+    () =>
+      hasPageFailed
+        ? startTimeout(clock, PAGE_RETRY_DELAY_MS, retryLoad)
+        : undefined,
+    [clock, hasPageFailed, retryLoad],
+  );
+
+  return {playlist, index, entry: entries[index], swipe};
+};
