@@ -1,9 +1,9 @@
 import type {MediaItem} from './media';
 
 /** How long a slideshow shows "Couldn't load" or "Available on Wi-Fi". */
-export const PLACEHOLDER_TIMEOUT_MS = 2_000;
+const PLACEHOLDER_TIMEOUT_MS = 2_000;
 /** How long a slideshow waits for a file to load or for a video to progress. */
-export const STALL_TIMEOUT_MS = 10_000;
+const STALL_TIMEOUT_MS = 10_000;
 
 export type SlideStatus =
   'waitingForWifi' | 'downloading' | 'loading' | 'visible' | 'failed';

@@ -1,7 +1,7 @@
 import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {View} from 'react-native';
 
-export const VIDEO_DURATION_SEC = 8;
+const VIDEO_DURATION_SEC = 8;
 const PROGRESS_INTERVAL_SEC = 0.25;
 
 /**

@@ -41,16 +41,27 @@ export const loadPhotos = () => {
   }
 };
 
+/** The labels of every button that a screen reader can reach. */
+export const getButtonLabels = () =>
+  getVisibleScreen()
+    .getAllByRole('button')
+    .map(({props}) => props['aria-label'] ?? props.accessibilityLabel);
+
+/** Has no effect when the first-use hint is not showing. */
+export const dismissHint = async () => {
+  const hintButton = getVisibleScreen().queryByRole('button', {name: 'Got it'});
+  if (hintButton) {
+    await pressElement(hintButton);
+  }
+};
+
 /** Taps a profile's tile on Home, or the only tile, and dismisses the first-use hint. */
 export const openViewer = async profileName => {
   await (profileName
     ? pressButton(profileName)
     : pressByTestId('profile-tile'));
   await advanceTime(TICK_INTERVAL_MS);
-  const hintButton = getVisibleScreen().queryByRole('button', {name: 'Got it'});
-  if (hintButton) {
-    await pressElement(hintButton);
-  }
+  await dismissHint();
 };
 
 /** Launches with Plus and opens the default profile, changed by `profile`. */

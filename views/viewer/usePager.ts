@@ -4,14 +4,12 @@ import type {EffectiveSettings} from '../../domain/effectiveSettings';
 import type {MediaItem} from '../../domain/media';
 import {findEntryIndex} from '../../domain/playlist';
 import {usePlaylist} from '../../helpers/playlist/usePlaylist';
-import {startTimeout} from '../../services/clock';
-import {useServices} from '../../services/services';
 import {selectExclusionMatcher} from '../../store/exclusions';
 import {useStoreSelector} from '../../store/hooks';
 import {useSwipeGesture} from './carousel/useSwipeGesture';
 
 const LOOKAHEAD_COUNT = 10;
-const PAGE_RETRY_DELAY_MS = 3_000;
+const PAGE_RETRY_INTERVAL_MS = 3_000;
 
 export type Pager = ReturnType<typeof usePager>;
 
@@ -21,7 +19,6 @@ export const usePager = ({
   slideshowRandom,
   cloudDownload,
 }: EffectiveSettings) => {
-  const {clock} = useServices();
   const isExcluded = useStoreSelector(selectExclusionMatcher);
   const isSkipped = useCallback(
     (item: MediaItem) =>
@@ -51,13 +48,13 @@ export const usePager = ({
   }, [status, index, loadThrough]);
 
   const hasPageFailed = status === 'failed' && entries.length > 0;
-  useEffect(
-    () =>
-      hasPageFailed
-        ? startTimeout(clock, PAGE_RETRY_DELAY_MS, retryLoad)
-        : undefined,
-    [clock, hasPageFailed, retryLoad],
-  );
+  useEffect(() => {
+    if (!hasPageFailed) {
+      return;
+    }
+    const intervalId = setInterval(retryLoad, PAGE_RETRY_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [hasPageFailed, retryLoad]);
 
   return {playlist, index, entry: entries[index], swipe};
 };
