@@ -1,5 +1,12 @@
-import {getSessionState, mapDeadlines, type Session} from './session';
+import {
+  getDeadlineMs,
+  getSessionState,
+  mapDeadlines,
+  type Session,
+} from './session';
 import {getMinimumElapsedMs, type Timestamp} from './time';
+
+const CHECKPOINT_INTERVAL_MS = 5_000;
 
 /** The remaining time is a deadline minus `savedAt.monotonicTimeMs`. */
 export interface Checkpoint {
@@ -30,3 +37,12 @@ export const restoreSession = (
     state: getSessionState(restored, now.monotonicTimeMs, false),
   };
 };
+
+/** A forced power-off sends no lifecycle event, so a running timer is also stored periodically. */
+export const isCheckpointDue = (
+  {session, savedAt}: Checkpoint,
+  nowMs: number,
+): boolean =>
+  session.state === 'viewing' &&
+  getDeadlineMs(session) !== null &&
+  nowMs - savedAt.monotonicTimeMs >= CHECKPOINT_INTERVAL_MS;

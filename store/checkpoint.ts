@@ -9,8 +9,11 @@ export const checkpointSlice = createSlice({
     setCheckpoint: (_checkpoint, action: PayloadAction<Checkpoint | null>) =>
       action.payload,
   },
-  selectors: {selectSession: checkpoint => checkpoint?.session ?? null},
+  selectors: {
+    selectCheckpoint: checkpoint => checkpoint,
+    selectSession: checkpoint => checkpoint?.session ?? null,
+  },
 });
 
 export const {setCheckpoint} = checkpointSlice.actions;
-export const {selectSession} = checkpointSlice.selectors;
+export const {selectCheckpoint, selectSession} = checkpointSlice.selectors;

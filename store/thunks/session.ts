@@ -1,3 +1,4 @@
+import {isCheckpointDue} from '../../domain/checkpoint';
 import type {EffectiveSettings} from '../../domain/effectiveSettings';
 import {ALL_ASSETS_QUERY} from '../../domain/media';
 import {
@@ -7,7 +8,7 @@ import {
   type Session,
 } from '../../domain/session';
 import {getIsoTime, getTimestamp} from '../../services/clock';
-import {selectSession, setCheckpoint} from '../checkpoint';
+import {selectCheckpoint, selectSession, setCheckpoint} from '../checkpoint';
 import {selectIsAppActive} from '../device';
 import {closeGate, selectIsGatePassed} from '../gate';
 import {
@@ -84,17 +85,21 @@ export const startSelectionSession =
 export const refreshSessionState =
   (): Thunk =>
   (dispatch, getState, {clock}) => {
-    const session = selectSession(getState());
-    if (session === null) {
+    const checkpoint = selectCheckpoint(getState());
+    if (checkpoint === null) {
       return;
     }
+    const {session} = checkpoint;
+    const nowMs = clock.getMonotonicTimeMs();
     const state = getSessionState(
       session,
-      clock.getMonotonicTimeMs(),
+      nowMs,
       selectIsAppActive(getState()),
     );
     if (state !== session.state) {
       dispatch(saveSession({...session, state}));
+    } else if (isCheckpointDue(checkpoint, nowMs)) {
+      dispatch(saveSession(session));
     }
   };
 
