@@ -46,6 +46,7 @@ export const OwlMessage = ({
 const styles = StyleSheet.create({
   message: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 12,

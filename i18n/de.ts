@@ -5,7 +5,7 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'albumPicker.title': 'Alben für {name}',
   'albumPicker.albumsGroup': 'Nur diese Alben',
   'albumPicker.untitledAlbum': 'Album ohne Titel',
-  'albumPicker.selectedTotal': '{mediaCount} ausgewählt',
+  'albumPicker.selectedTotal': '{selection} ausgewählt',
   'albumPicker.nothingSelected': 'Ohne Album wird nichts gezeigt',
   'albumPicker.emptyTitle': 'Noch keine Alben',
   'albumPicker.emptyBody':
@@ -89,7 +89,7 @@ export const GERMAN_MESSAGES: Record<string, string> = {
     'Öffne „Ansehen und verbergen“ und tippe auf alles, was dein Kind nicht sehen soll.',
 
   'home.singleTitle': 'Lust auf Bilder?',
-  'home.multipleTitle': 'Wer möchte schauen?',
+  'home.multipleTitle': 'Wer schaut?',
   'home.startHint': 'Tippe aufs Bild, dann geht’s los.',
   'home.lockedHint': 'Das können nur deine Eltern öffnen.',
   'home.limitedAccess': 'Nur deine ausgewählten Fotos werden gezeigt.',
@@ -173,9 +173,9 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'parentArea.children': 'Kinder',
   'parentArea.protection': 'Schutz',
   'parentArea.app': 'App',
-  'parentArea.selectionDescription': 'Kurz auswählen und das Handy weitergeben',
+  'parentArea.selectionDescription': 'Auswählen, weitergeben',
   'parentArea.trialOfferedTitle': 'Plus kostenlos testen',
-  'parentArea.trialOfferedBody': '7 Tage lang Profile, Alben und Timer.',
+  'parentArea.trialOfferedBody': '7 Tage lang Profile und Timer.',
   'parentArea.trialRunningTitle': 'Plus-Testphase',
   'parentArea.trialUsedTitle': 'Hol dir Plus',
   'parentArea.trialUsedBody': 'Einmal zahlen. Deine Profile sind noch da.',
@@ -199,7 +199,7 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'pin.lengthOption': '{count} Ziffern',
   'pin.confirmTitle': 'Noch einmal, bitte',
   'pin.confirmHint': 'Damit sich kein Tippfehler einschleicht.',
-  'pin.mismatch': 'Die PINs waren nicht gleich. Fang noch einmal an.',
+  'pin.mismatch': 'Die PINs waren verschieden. Noch mal!',
   'pin.resetWarning':
     'Merk sie dir gut. Eine vergessene PIN lässt sich nur durch Neuinstallieren der App zurücksetzen.',
   'pin.saveFailed':
@@ -263,10 +263,10 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'profile.sessionLimit': 'Zeitlimit',
   'profile.sleepTimer': 'Schlaftimer',
   'profile.display': 'Darstellung',
-  'profile.thumbnails': 'Vorschaubilder',
+  'profile.thumbnails': 'Miniaturen',
   'profile.thumbnailsDescription': 'Kleine Bilder am unteren Rand',
   'profile.quietMode': 'Ruhemodus',
-  'profile.quietModeDescription': 'Ohne Vorschaubilder, Zeiten und Tasten',
+  'profile.quietModeDescription': 'Ohne Miniaturen, Zeiten und Tasten',
   'profile.photoFit': 'Fotogröße',
   'profile.fit': 'Ganzes Foto',
   'profile.fill': 'Bildfüllend',
@@ -313,13 +313,13 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'purchase.trialDaysLeft':
     'Noch {count, plural, one {# Tag} other {# Tage}}. Es wird nichts berechnet.',
 
-  'recovery.readFailedTitle': 'Peekahoo konnte die Einstellungen nicht öffnen',
+  'recovery.readFailedTitle': 'Peekahoo konnte seine Daten nicht öffnen',
   'recovery.readFailedBody':
     'Es wurde nichts verändert. Versuch es noch einmal oder starte das Handy neu.',
   'recovery.credentialMissingTitle': 'Peekahoo konnte deine PIN nicht lesen',
   'recovery.credentialMissingBody':
     'Versuch es noch einmal. Hilft das nicht, installiere die App neu und leg eine neue PIN fest. Deinen Fotos passiert dabei nichts.',
-  'recovery.corruptTitle': 'Die gespeicherten Einstellungen sind beschädigt',
+  'recovery.corruptTitle': 'Die App-Daten sind beschädigt',
   'recovery.corruptBody':
     'Den Fotos ist nichts passiert. Sie sind wieder zu sehen, sobald ein Elternteil die Einstellungen zurücksetzt.',
   'recovery.resetSettings': 'Einstellungen zurücksetzen',
@@ -333,8 +333,9 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'security.biometrics': 'Gesicht, Finger oder Gerätecode',
   'security.biometricsDescription':
     'Wer dieses Handy entsperren kann, kommt durch',
-  'security.biometricsUnavailable':
-    'Auf diesem Handy lassen sich Gesicht, Fingerabdruck oder Gerätecode nicht abfragen. Nötig sind eine Displaysperre und bei Android mindestens Version 11.',
+  'security.biometricsUnavailableTitle': 'Auf diesem Handy nicht verfügbar',
+  'security.biometricsUnavailableBody':
+    'Nötig sind eine Displaysperre und bei Android mindestens Version 11.',
   'security.viewerGroup': 'Ansicht verlassen',
   'security.holdDuration': 'Haltedauer',
   'security.holdFootnote':

@@ -31,7 +31,7 @@ export const OptionPicker = ({
   return (
     <View style={styles.frame}>
       <Picker
-        aria-label={label}
+        accessibilityLabel={label}
         mode="dropdown"
         selectedValue={value}
         onValueChange={(_value, index) => selectOption(index)}

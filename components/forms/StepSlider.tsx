@@ -37,8 +37,8 @@ export const StepSlider = ({
         <Icon name="minus-circle" />
       </Touchable>
       <Slider
-        aria-label={label}
-        aria-valuetext={valueText}
+        accessibilityLabel={label}
+        accessibilityValue={{text: valueText}}
         minimumValue={range.min}
         maximumValue={range.max}
         step={step}

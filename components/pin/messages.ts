@@ -6,7 +6,7 @@ export const messages = defineScopedMessages('pin', {
   lengthLabel: 'PIN length',
   lengthOption: '{count} digits',
   confirmTitle: 'Enter it once more',
-  confirmHint: 'Just to be sure it’s the one you meant.',
+  confirmHint: 'Just to rule out a typo.',
   mismatch: 'The PINs didn’t match. Start again.',
   resetWarning:
     'Remember it well. A forgotten PIN can only be reset by reinstalling the app.',

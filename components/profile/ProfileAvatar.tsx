@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Profile} from '../../domain/profile';
 import {getProfileInitial} from '../../domain/profileName';
 import {AppText} from '../AppText';
+import {Icon} from '../icons/Icon';
 
 interface ProfileAvatarProps extends Pick<Profile, 'name' | 'color'> {
   size: number;
@@ -19,13 +20,17 @@ export const ProfileAvatar = ({name, color, size}: ProfileAvatarProps) => (
         backgroundColor: color,
       },
     ]}>
-    <AppText
-      variant="bodyBold"
-      color="white"
-      allowFontScaling={false}
-      style={{fontSize: size * 0.46, lineHeight: size * 0.64}}>
-      {getProfileInitial(name)}
-    </AppText>
+    {name.trim() === '' ? (
+      <Icon name="user" color="white" size={size / 2} />
+    ) : (
+      <AppText
+        variant="bodyBold"
+        color="white"
+        allowFontScaling={false}
+        style={{fontSize: size * 0.46, lineHeight: size * 0.64}}>
+        {getProfileInitial(name)}
+      </AppText>
+    )}
   </View>
 );
 

@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {InactiveCover} from '../../components/InactiveCover';
 import {useProfileUpdate} from '../../components/profile/useProfileUpdate';
 import {Screen} from '../../components/Screen';
-import {isRestrictedProfile, type Profile} from '../../domain/profile';
+import {isRestrictedProfile} from '../../domain/profile';
 import {toggleId} from '../../domain/selection';
 import {useRouteProfile} from '../../helpers/useRouteProfile';
 import type {ScreenParams} from '../../services/navigator';
@@ -21,11 +21,13 @@ export const AlbumPickerScreen = ({profileId}: ScreenParams['AlbumPicker']) => {
   const {formatMessage} = useIntl();
   const profile = useRouteProfile(profileId);
   const applyChanges = useProfileUpdate(profileId);
-  const profiles = useStoreSelector(selectUsableProfiles);
+  const widerProfiles = useStoreSelector(selectUsableProfiles).filter(
+    other => other.id !== profileId && !isRestrictedProfile(other),
+  );
   const {query} = useStoreSelector(state =>
     selectEffectiveSettings(state, profileId),
   );
-  const [profilesToProtect, setProfilesToProtect] = useState<Profile[]>([]);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const toggleAlbum = (albumId: string) => {
     applyChanges({
@@ -33,13 +35,7 @@ export const AlbumPickerScreen = ({profileId}: ScreenParams['AlbumPicker']) => {
       albumIds: toggleId(query.albumIds ?? [], albumId),
     });
     const isFirstRestriction = query.albumIds === null;
-    if (isFirstRestriction) {
-      setProfilesToProtect(
-        profiles.filter(
-          other => other.id !== profileId && !isRestrictedProfile(other),
-        ),
-      );
-    }
+    setIsDialogOpen(isFirstRestriction && widerProfiles.length > 0);
   };
 
   return (
@@ -49,11 +45,11 @@ export const AlbumPickerScreen = ({profileId}: ScreenParams['AlbumPicker']) => {
         onSelectAll={() => applyChanges({sourceMode: 'all', albumIds: []})}
         onToggleAlbum={toggleAlbum}
       />
-      <SelectionTotal query={query} />
-      {profilesToProtect.length > 0 && (
+      <SelectionTotal profileId={profileId} />
+      {isDialogOpen && (
         <ProtectProfilesDialog
-          profiles={profilesToProtect}
-          onClose={() => setProfilesToProtect([])}
+          profiles={widerProfiles}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
       <InactiveCover />

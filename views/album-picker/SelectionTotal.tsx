@@ -2,13 +2,19 @@ import {useIntl} from 'react-intl';
 import {AppText} from '../../components/AppText';
 import {BottomBar} from '../../components/BottomBar';
 import {commonMessages} from '../../components/messages';
-import type {AssetQuery} from '../../domain/media';
+import {useSourceText} from '../../components/profile/useSourceText';
 import {useMediaSummary} from '../../helpers/useMediaSummary';
+import {useStoreSelector} from '../../store/hooks';
+import {selectEffectiveSettings} from '../../store/selectors';
 import {messages} from './messages';
 
 /** Counts the union of the albums, so an item in two of them counts once. */
-export const SelectionTotal = ({query}: {query: AssetQuery}) => {
+export const SelectionTotal = ({profileId}: {profileId: string}) => {
   const {formatMessage} = useIntl();
+  const {query} = useStoreSelector(state =>
+    selectEffectiveSettings(state, profileId),
+  );
+  const sourceText = useSourceText(profileId);
   const summary = useMediaSummary(query);
 
   const getTotalText = () => {
@@ -16,13 +22,13 @@ export const SelectionTotal = ({query}: {query: AssetQuery}) => {
       return formatMessage(messages.nothingSelected);
     }
     if (summary === undefined) {
-      return '…';
+      return formatMessage(messages.selectedTotal, {selection: sourceText});
     }
-    const mediaCount = formatMessage(commonMessages.mediaCount, {
+    const selection = formatMessage(commonMessages.mediaCount, {
       filter: query.type,
       count: summary.itemCount,
     });
-    return formatMessage(messages.selectedTotal, {mediaCount});
+    return formatMessage(messages.selectedTotal, {selection});
   };
 
   return (

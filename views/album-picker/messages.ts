@@ -4,7 +4,7 @@ export const messages = defineScopedMessages('albumPicker', {
   title: 'Albums for {name}',
   albumsGroup: 'Only these albums',
   untitledAlbum: 'Untitled album',
-  selectedTotal: '{mediaCount} selected',
+  selectedTotal: '{selection} selected',
   nothingSelected: 'No album selected, so nothing is shown',
   emptyTitle: 'No albums yet',
   emptyBody: 'Create an album in your phone’s photo app, and it appears here.',

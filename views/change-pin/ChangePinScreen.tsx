@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
+import {ActionLayout, ButtonStack} from '../../components/ActionLayout';
 import {Button} from '../../components/Button';
-import {ButtonStack} from '../../components/ButtonStack';
 import {OwlMessage} from '../../components/OwlMessage';
 import {NewPinForm} from '../../components/pin/NewPinForm';
 import {PinVerification} from '../../components/pin/PinVerification';
@@ -48,7 +48,7 @@ export const ChangePinScreen = () => {
           />
         )}
         {step === 'done' && (
-          <>
+          <ActionLayout>
             <OwlMessage
               owl="awake"
               title={formatMessage(messages.doneTitle)}
@@ -60,7 +60,7 @@ export const ChangePinScreen = () => {
                 onPress={() => navigator.popScreen()}
               />
             </ButtonStack>
-          </>
+          </ActionLayout>
         )}
       </ScrollContent>
     </Screen>

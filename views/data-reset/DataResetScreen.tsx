@@ -1,6 +1,6 @@
 import {useIntl} from 'react-intl';
+import {ActionLayout, ButtonStack} from '../../components/ActionLayout';
 import {Button} from '../../components/Button';
-import {ButtonStack} from '../../components/ButtonStack';
 import {commonMessages} from '../../components/messages';
 import {OwlMessage} from '../../components/OwlMessage';
 import {Screen} from '../../components/Screen';
@@ -17,24 +17,26 @@ export const DataResetScreen = () => {
   return (
     <Screen title={formatMessage(messages.title)}>
       <ScrollContent>
-        <OwlMessage
-          owl="curious"
-          isCompact
-          title={formatMessage(messages.question)}
-          body={formatMessage(messages.consequence)}
-        />
-        <ButtonStack>
-          <Button
-            variant="danger"
-            label={formatMessage(messages.confirm)}
-            onPress={() => dispatch(resetStoredData())}
+        <ActionLayout>
+          <OwlMessage
+            owl="curious"
+            isCompact
+            title={formatMessage(messages.question)}
+            body={formatMessage(messages.consequence)}
           />
-          <Button
-            variant="text"
-            label={formatMessage(commonMessages.cancel)}
-            onPress={() => dispatch(closeGate())}
-          />
-        </ButtonStack>
+          <ButtonStack>
+            <Button
+              variant="danger"
+              label={formatMessage(messages.confirm)}
+              onPress={() => dispatch(resetStoredData())}
+            />
+            <Button
+              variant="text"
+              label={formatMessage(commonMessages.cancel)}
+              onPress={() => dispatch(closeGate())}
+            />
+          </ButtonStack>
+        </ActionLayout>
       </ScrollContent>
     </Screen>
   );

@@ -68,7 +68,12 @@ export const HomeScreen = () => {
   const paddingBottom = SIZES.screenMargin + insets.bottom;
   const tileSize = getTileSize(profiles.length, {
     width: width - 2 * paddingHorizontal,
-    height: height - insets.top - insets.bottom - NON_TILE_HEIGHT,
+    height:
+      height -
+      insets.top -
+      insets.bottom -
+      NON_TILE_HEIGHT -
+      (isLimited ? SIZES.buttonHeight : 0),
   });
 
   return (

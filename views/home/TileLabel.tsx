@@ -43,13 +43,14 @@ export const TileLabel = ({profile, isLarge, caption}: TileLabelProps) => (
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
     padding: 8,
     backgroundColor: FIXED_COLORS.scrim,
   },
-  largeStrip: {gap: 12, padding: 12},
-  texts: {flex: 1, minHeight: 40, justifyContent: 'center'},
+  largeStrip: {flexWrap: 'nowrap', columnGap: 12, padding: 12},
+  texts: {flexGrow: 1, flexShrink: 1, minHeight: 40, justifyContent: 'center'},
   playCircle: {
     padding: 15,
     borderRadius: 28,

@@ -1,6 +1,7 @@
 import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {ActionLayout, ButtonStack} from '../../components/ActionLayout';
 import {Button} from '../../components/Button';
-import {ButtonStack} from '../../components/ButtonStack';
 import {type Feature, FeatureList} from '../../components/FeatureList';
 import type {OwlVariant} from '../../components/illustrations/Owl';
 import {commonMessages} from '../../components/messages';
@@ -60,18 +61,24 @@ export const IntroStep = ({name, onNext}: IntroStepProps) => {
   const {stepNumber, owl, title, features, action} = INTRO_CONTENT[name];
 
   return (
-    <>
+    <ActionLayout>
       <OwlMessage owl={owl} title={formatMessage(title)}>
-        <FeatureList features={features} />
+        <View style={styles.features}>
+          <FeatureList features={features} />
+        </View>
       </OwlMessage>
-      <StepIndicator stepNumber={stepNumber} />
       <ButtonStack>
+        <StepIndicator stepNumber={stepNumber} />
         <Button
           label={formatMessage(action)}
           onPress={onNext}
           testID="onboarding-next"
         />
       </ButtonStack>
-    </>
+    </ActionLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  features: {width: '100%', maxWidth: 380, alignSelf: 'center'},
+});

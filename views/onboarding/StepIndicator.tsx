@@ -29,7 +29,12 @@ export const StepIndicator = ({stepNumber}: {stepNumber: number}) => {
 };
 
 const themedStyles = createThemedStyles(colors => ({
-  row: {flexDirection: 'row', justifyContent: 'center', gap: 8},
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 8,
+    paddingBottom: 8,
+  },
   dot: {
     width: 8,
     height: 8,

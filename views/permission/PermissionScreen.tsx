@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
+import {ActionLayout, ButtonStack} from '../../components/ActionLayout';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {ButtonStack} from '../../components/ButtonStack';
 import {commonMessages} from '../../components/messages';
 import {OwlMessage} from '../../components/OwlMessage';
 import {Screen} from '../../components/Screen';
@@ -19,7 +19,7 @@ const NoAccessContent = ({canPrompt}: {canPrompt: boolean}) => {
   const dispatch = useStoreDispatch();
 
   return (
-    <>
+    <ActionLayout>
       <OwlMessage
         owl="curious"
         title={formatMessage(messages.deniedTitle)}
@@ -37,7 +37,7 @@ const NoAccessContent = ({canPrompt}: {canPrompt: boolean}) => {
           onPress={() => dispatch(openGate({type: 'requestFullAccess'}))}
         />
       </ButtonStack>
-    </>
+    </ActionLayout>
   );
 };
 
@@ -47,7 +47,7 @@ const LimitedAccessContent = () => {
   const summary = useMediaSummary(ALL_ASSETS_QUERY);
 
   return (
-    <>
+    <ActionLayout>
       <OwlMessage
         owl="awake"
         title={formatMessage(messages.limitedTitle)}
@@ -79,7 +79,7 @@ const LimitedAccessContent = () => {
           onPress={() => dispatch(openGate({type: 'requestFullAccess'}))}
         />
       </ButtonStack>
-    </>
+    </ActionLayout>
   );
 };
 

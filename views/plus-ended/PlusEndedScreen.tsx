@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useIntl} from 'react-intl';
+import {ActionLayout, ButtonStack} from '../../components/ActionLayout';
 import {Button} from '../../components/Button';
-import {ButtonStack} from '../../components/ButtonStack';
 import {OwlMessage} from '../../components/OwlMessage';
 import {PurchaseButtons} from '../../components/plus/PurchaseButtons';
 import {Screen} from '../../components/Screen';
@@ -27,23 +27,25 @@ export const PlusEndedScreen = () => {
   return (
     <Screen title={formatMessage(messages.title)}>
       <ScrollContent>
-        <OwlMessage
-          owl="curious"
-          isCompact
-          title={formatMessage(messages.heading)}
-          body={formatMessage(messages.body)}>
-          <MediaComparison />
-        </OwlMessage>
-        <ButtonStack>
-          <PurchaseButtons isBuyPrimary />
-          <Button
-            variant="text"
-            label={formatMessage(messages.showAll)}
-            onPress={() =>
-              dispatch(updateSettings({isBasicModeConfirmed: true}))
-            }
-          />
-        </ButtonStack>
+        <ActionLayout>
+          <OwlMessage
+            owl="curious"
+            isCompact
+            title={formatMessage(messages.heading)}
+            body={formatMessage(messages.body)}>
+            <MediaComparison />
+          </OwlMessage>
+          <ButtonStack>
+            <PurchaseButtons isBuyPrimary />
+            <Button
+              variant="text"
+              label={formatMessage(messages.showAll)}
+              onPress={() =>
+                dispatch(updateSettings({isBasicModeConfirmed: true}))
+              }
+            />
+          </ButtonStack>
+        </ActionLayout>
       </ScrollContent>
     </Screen>
   );

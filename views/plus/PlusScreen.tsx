@@ -1,8 +1,8 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {ActionLayout, ButtonStack} from '../../components/ActionLayout';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {ButtonStack} from '../../components/ButtonStack';
 import {type Feature, FeatureList} from '../../components/FeatureList';
 import {commonMessages} from '../../components/messages';
 import {PurchaseButtons} from '../../components/plus/PurchaseButtons';
@@ -36,29 +36,33 @@ export const PlusScreen = () => {
   return (
     <Screen title={formatMessage(commonMessages.plus)}>
       <ScrollContent header={<PlusHeader />}>
-        <View style={styles.features}>
-          <FeatureList features={FEATURES} />
-          {!isTrialOffered && <PlusStatusNotice status={status} />}
-        </View>
-        <ButtonStack>
-          {isTrialOffered && (
-            <Button
-              label={formatMessage(messages.startTrial, {count: TRIAL_DAYS})}
-              onPress={() => dispatch(startTrial())}
-            />
-          )}
-          {status !== 'purchased' && (
-            <PurchaseButtons isBuyPrimary={!isTrialOffered} />
-          )}
-          {isTrialOffered && (
-            <AppText variant="caption" color="textSecondary" isCentered>
-              {formatMessage(messages.trialFootnote)}
-            </AppText>
-          )}
-        </ButtonStack>
+        <ActionLayout>
+          <View style={styles.features}>
+            <FeatureList features={FEATURES} />
+            {!isTrialOffered && <PlusStatusNotice status={status} />}
+          </View>
+          <ButtonStack>
+            {isTrialOffered && (
+              <Button
+                label={formatMessage(messages.startTrial, {count: TRIAL_DAYS})}
+                onPress={() => dispatch(startTrial())}
+              />
+            )}
+            {status !== 'purchased' && (
+              <PurchaseButtons isBuyPrimary={!isTrialOffered} />
+            )}
+            {isTrialOffered && (
+              <AppText variant="caption" color="textSecondary" isCentered>
+                {formatMessage(messages.trialFootnote)}
+              </AppText>
+            )}
+          </ButtonStack>
+        </ActionLayout>
       </ScrollContent>
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({features: {gap: 24, padding: 8}});
+const styles = StyleSheet.create({
+  features: {flexShrink: 1, gap: 24, padding: 8},
+});

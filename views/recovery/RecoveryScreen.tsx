@@ -1,7 +1,7 @@
 import {useTransition} from 'react';
 import {useIntl} from 'react-intl';
+import {ActionLayout, ButtonStack} from '../../components/ActionLayout';
 import {Button} from '../../components/Button';
-import {ButtonStack} from '../../components/ButtonStack';
 import {commonMessages} from '../../components/messages';
 import {OwlMessage} from '../../components/OwlMessage';
 import {Screen} from '../../components/Screen';
@@ -24,26 +24,28 @@ export const RecoveryScreen = () => {
   return (
     <Screen>
       <ScrollContent>
-        <OwlMessage
-          owl="curious"
-          title={formatMessage(messages[`${status}Title`])}
-          body={formatMessage(messages[`${status}Body`])}
-        />
-        <ButtonStack>
-          {status === 'corrupt' ? (
-            <Button
-              icon="lock"
-              label={formatMessage(messages.resetSettings)}
-              onPress={() => dispatch(openGate({type: 'resetData'}))}
-            />
-          ) : (
-            <Button
-              label={formatMessage(commonMessages.retry)}
-              isBusy={isRetrying}
-              onPress={() => startRetry(() => dispatch(loadStoredData()))}
-            />
-          )}
-        </ButtonStack>
+        <ActionLayout>
+          <OwlMessage
+            owl="curious"
+            title={formatMessage(messages[`${status}Title`])}
+            body={formatMessage(messages[`${status}Body`])}
+          />
+          <ButtonStack>
+            {status === 'corrupt' ? (
+              <Button
+                icon="lock"
+                label={formatMessage(messages.resetSettings)}
+                onPress={() => dispatch(openGate({type: 'resetData'}))}
+              />
+            ) : (
+              <Button
+                label={formatMessage(commonMessages.retry)}
+                isBusy={isRetrying}
+                onPress={() => startRetry(() => dispatch(loadStoredData()))}
+              />
+            )}
+          </ButtonStack>
+        </ActionLayout>
       </ScrollContent>
     </Screen>
   );

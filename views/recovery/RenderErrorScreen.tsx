@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useIntl} from 'react-intl';
+import {ActionLayout, ButtonStack} from '../../components/ActionLayout';
 import {Button} from '../../components/Button';
-import {ButtonStack} from '../../components/ButtonStack';
 import {commonMessages} from '../../components/messages';
 import {OwlMessage} from '../../components/OwlMessage';
 import {Screen} from '../../components/Screen';
@@ -37,38 +37,40 @@ export const RenderErrorScreen = ({onRetry}: {onRetry: () => void}) => {
           hasTopBar(name) ? formatMessage(commonMessages.appName) : undefined
         }>
         <ScrollContent>
-          <OwlMessage
-            owl="curious"
-            title={formatMessage(messages.renderErrorTitle)}
-            body={formatMessage(messages.renderErrorBody)}
-          />
-          <ButtonStack>
-            <Button
-              label={formatMessage(commonMessages.retry)}
-              onPress={onRetry}
+          <ActionLayout>
+            <OwlMessage
+              owl="curious"
+              title={formatMessage(messages.renderErrorTitle)}
+              body={formatMessage(messages.renderErrorBody)}
             />
-            {isRootScreen(name) && onboarded && (
+            <ButtonStack>
               <Button
-                variant="text"
-                icon="lock"
-                label={formatMessage(commonMessages.parents)}
-                onPress={() =>
-                  dispatch(
-                    openGate({
-                      type: isViewer ? 'exitViewer' : 'openParentArea',
-                    }),
-                  )
-                }
+                label={formatMessage(commonMessages.retry)}
+                onPress={onRetry}
               />
-            )}
-            {!isRootScreen(name) && (
-              <Button
-                variant="text"
-                label={formatMessage(commonMessages.close)}
-                onPress={() => dispatch(closeGate())}
-              />
-            )}
-          </ButtonStack>
+              {isRootScreen(name) && onboarded && (
+                <Button
+                  variant="text"
+                  icon="lock"
+                  label={formatMessage(commonMessages.parents)}
+                  onPress={() =>
+                    dispatch(
+                      openGate({
+                        type: isViewer ? 'exitViewer' : 'openParentArea',
+                      }),
+                    )
+                  }
+                />
+              )}
+              {!isRootScreen(name) && (
+                <Button
+                  variant="text"
+                  label={formatMessage(commonMessages.close)}
+                  onPress={() => dispatch(closeGate())}
+                />
+              )}
+            </ButtonStack>
+          </ActionLayout>
         </ScrollContent>
       </Screen>
     </ThemeOverrideContext>

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {ErrorText} from '../../components/forms/ErrorText';
 import {LinkRow} from '../../components/forms/LinkRow';
 import {SettingsGroup} from '../../components/forms/SettingsGroup';
 import {SwitchRow} from '../../components/forms/SwitchRow';
+import {Notice} from '../../components/Notice';
 import {PlusLock} from '../../components/plus/PlusLock';
 import {useBiometricPrompt} from '../../helpers/useBiometricPrompt';
 import type {AuthenticationResult} from '../../services/device';
@@ -52,9 +52,11 @@ export const GateSettings = () => {
         </PlusLock>
       </SettingsGroup>
       {promptResult === 'unavailable' && (
-        <ErrorText
-          text={formatMessage(messages.biometricsUnavailable)}
-          isCentered
+        <Notice
+          tone="warning"
+          icon="warning"
+          title={formatMessage(messages.biometricsUnavailableTitle)}
+          body={formatMessage(messages.biometricsUnavailableBody)}
         />
       )}
     </>

@@ -6,8 +6,9 @@ export const messages = defineScopedMessages('security', {
   changePinDescription: '4 or 6 digits',
   biometrics: 'Face, fingerprint or passcode',
   biometricsDescription: 'Anyone who can unlock this phone gets through',
-  biometricsUnavailable:
-    'This phone can’t be asked for a face, fingerprint or passcode. It needs a screen lock and, on Android, version 11 or later.',
+  biometricsUnavailableTitle: 'Not available on this phone',
+  biometricsUnavailableBody:
+    'It needs a screen lock and, on Android, version 11 or later.',
   viewerGroup: 'Leaving the viewer',
   holdDuration: 'Hold duration',
   holdFootnote:
