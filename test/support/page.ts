@@ -47,3 +47,23 @@ export const callDevControl = (page, name, argument) =>
     ([controlName, value]) => window.devControls[controlName](value),
     [name, argument],
   );
+
+/** Taps the row or tile whose label starts with `title`. */
+export const tapRow = (page, title) =>
+  tapButton(page, new RegExp(`^${title}(,|$)`));
+
+/** Passes the gate from Home, then follows `rowTitles`. */
+export const enterParentArea = async (page, ...rowTitles) => {
+  await tapButton(page, 'Parents');
+  await tapPin(page);
+  for (const title of rowTitles) {
+    await tapRow(page, title);
+  }
+};
+
+/** Changes the state of one fake; see `FakeDevice`. */
+export const updateFakeState = (page, fakeName, changes) =>
+  page.evaluate(
+    ([name, values]) => Object.assign(window.devControls.device[name], values),
+    [fakeName, changes],
+  );
