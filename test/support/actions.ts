@@ -15,7 +15,8 @@ export const pressByTestId = testId =>
   pressElement(getVisibleScreen().getByTestId(testId));
 
 /** Presses the row or tile whose label starts with `title`. */
-export const pressRow = title => pressButton(new RegExp(`^${title}(,|$)`));
+export const pressRow = title =>
+  pressElement(getVisibleScreen().getByLabelText(new RegExp(`^${title}(,|$)`)));
 
 export const pressTopBarBack = () => pressByTestId('top-bar-back');
 
@@ -48,3 +49,20 @@ export const advanceClock = (app, durationMs) =>
 
 export const hasText = text =>
   getVisibleScreen().queryAllByText(text).length > 0;
+
+export const enterWrongPins = async attemptCount => {
+  for (let attempt = 0; attempt < attemptCount; attempt++) {
+    await enterPin('0000');
+  }
+};
+
+/** The ids in the visible screen's `<prefix><id>` test ids. */
+export const getRenderedIds = prefix =>
+  getVisibleScreen()
+    .queryAllByTestId(new RegExp(`^${prefix}`))
+    .map(element => element.props.testID.slice(prefix.length));
+
+export const getTileLabels = () =>
+  getVisibleScreen()
+    .getAllByTestId('profile-tile')
+    .map(tile => tile.props.accessibilityLabel);

@@ -40,7 +40,10 @@ const resetLayout = () => {
 /** Ends the process without any lifecycle event, as a force-quit does. */
 export const terminateApp = async () => {
   screen.unmount();
+  // clearAllTimers also rewinds the fake date.
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
   await resetLayout();
 };
 
