@@ -24,7 +24,7 @@ export const GERMAN_VIEWER_MESSAGES: Record<string, string> = {
   'viewer.waitingForWifi': 'Im WLAN verfügbar',
   'viewer.failed': 'Laden hat nicht geklappt',
   'viewer.swipeOn': 'Wische zum nächsten Bild.',
-  'viewer.empty': 'Hier ist noch nichts – frag deine Eltern',
+  'viewer.empty': 'Hier ist noch nichts –\nfrag deine Eltern',
   'viewer.queryFailed': 'Die Fotos ließen sich gerade nicht öffnen.',
   'viewer.timeUpTitle': 'Die Zeit ist um',
   'viewer.timeUpBody': 'Die Eule ruht sich aus.\nBis zum nächsten Mal!',

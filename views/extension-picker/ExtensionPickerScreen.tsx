@@ -30,12 +30,14 @@ export const ExtensionPickerScreen = () => {
   return (
     <ThemeOverrideContext value="dark">
       <Screen>
-        <NightSky />
+        <View style={[StyleSheet.absoluteFill, styles.dimmed]}>
+          <NightSky />
+        </View>
         <ScrollView
           alwaysBounceVertical={false}
           style={{marginTop: insets.top}}
           contentContainerStyle={styles.content}>
-          <View style={styles.owlArea}>
+          <View style={[styles.owlArea, styles.dimmed]}>
             {!isPhoneLandscape && (
               <Owl variant="asleep" size={isShort ? 108 : 148} />
             )}
@@ -74,6 +76,7 @@ export const ExtensionPickerScreen = () => {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, alignItems: 'center'},
+  dimmed: {opacity: 0.4},
   owlArea: {flexGrow: 1, justifyContent: 'center'},
   sheet: {
     width: '100%',

@@ -24,7 +24,7 @@ export const messages = defineScopedMessages('viewer', {
   waitingForWifi: 'Available on Wi-Fi',
   failed: 'Couldn’t load',
   swipeOn: 'Swipe for the next picture.',
-  empty: 'No media here yet — ask a parent',
+  empty: 'No media here yet —\nask a parent',
   queryFailed: 'The photos didn’t open this time.',
   timeUpTitle: 'Time’s up',
   timeUpBody: 'The owl is having a rest.\nSee you next time!',

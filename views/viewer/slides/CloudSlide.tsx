@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {commonMessages} from '../../../components/messages';
 import {isDownloadAllowed} from '../../../domain/cloudPolicy';
@@ -61,7 +61,7 @@ export const CloudSlide = ({item, settings, playback}: SlideProps) => {
   }
   return (
     <>
-      <View style={[layoutStyles.passiveLayer, styles.dimmed]}>
+      <View style={layoutStyles.passiveLayer}>
         <SlideImage uri={item.thumbnailUri} />
       </View>
       <SlidePlaceholder
@@ -78,5 +78,3 @@ export const CloudSlide = ({item, settings, playback}: SlideProps) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({dimmed: {opacity: 0.22}});

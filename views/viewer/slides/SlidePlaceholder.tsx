@@ -3,7 +3,7 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/icons/Icon';
-import {THEME_COLORS} from '../../../helpers/theme';
+import {FIXED_COLORS, THEME_COLORS} from '../../../helpers/theme';
 import {layoutStyles} from '../layout';
 import {messages} from '../messages';
 
@@ -11,7 +11,7 @@ const CIRCLE_SIZE = 112;
 const STATUS_ICONS = {
   waitingForWifi: 'wifi',
   downloading: 'cloud-download',
-  failed: 'picture',
+  failed: 'file-exclamation',
 } as const;
 
 interface SlidePlaceholderProps {
@@ -28,13 +28,15 @@ export const SlidePlaceholder = ({
 
   return (
     <View style={[styles.placeholder, layoutStyles.centered]}>
-      <View style={[styles.circle, layoutStyles.centered]}>
-        {indicator ?? <Icon name={STATUS_ICONS[status]} size={52} />}
-      </View>
+      {indicator ?? (
+        <View style={[styles.circle, layoutStyles.centered]}>
+          <Icon name={STATUS_ICONS[status]} size={52} />
+        </View>
+      )}
       <AppText variant="heading" role="heading" isCentered>
         {formatMessage(messages[status])}
       </AppText>
-      <AppText color="textSecondary" isCentered>
+      <AppText color="onDarkSecondary" isCentered>
         {formatMessage(messages.swipeOn)}
       </AppText>
     </View>
@@ -42,7 +44,12 @@ export const SlidePlaceholder = ({
 };
 
 const styles = StyleSheet.create({
-  placeholder: {flex: 1, gap: 12, paddingHorizontal: 24},
+  placeholder: {
+    flex: 1,
+    gap: 12,
+    paddingHorizontal: 24,
+    backgroundColor: FIXED_COLORS.scrim,
+  },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,
