@@ -25,6 +25,17 @@ const expectThumbnailCentered = (page, position) =>
     })
     .toBeCloseTo(page.viewportSize().width / 2, 0);
 
+const endSession = async page => {
+  await callDevControl(page, 'advanceClock', 66_000);
+  await page.getByRole('heading', {name: 'Time’s up'}).waitFor();
+};
+
+const extendSession = async page => {
+  await tapButton(page, 'More time');
+  await tapPin(page);
+  await tapButton(page, 'Keep watching');
+};
+
 test.describe('video', () => {
   test('a tap on a playing video pauses it', async ({page}) => {
     await openPlayingVideo(page);
@@ -109,11 +120,22 @@ test.describe('position', () => {
   test('an extension continues at the same slide', async ({page}) => {
     const touchscreen = await openTouchViewer(page, {sessionLimitMin: 1});
     await touchscreen.swipeForward(15);
-    await callDevControl(page, 'advanceClock', 66_000);
-    await tapButton(page, 'More time');
-    await tapPin(page);
-    await tapButton(page, 'Keep watching');
+    await endSession(page);
+    await extendSession(page);
     await expectSlideAtRest(page, 15);
     await expectThumbnailCentered(page, 16);
+  });
+
+  test('a drag that the end of the session interrupts leaves no offset', async ({
+    page,
+  }) => {
+    const touchscreen = await openTouchViewer(page, {sessionLimitMin: 1});
+    await touchscreen.pressFinger(0, 300, 400);
+    await touchscreen.moveFingers({0: -90});
+    await page.waitForTimeout(200);
+    await endSession(page);
+    await touchscreen.releaseFinger(0);
+    await extendSession(page);
+    await expectSlideAtRest(page, 0);
   });
 });

@@ -1,4 +1,3 @@
-import {Picker} from '@react-native-picker/picker';
 import {fireEvent} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {
@@ -176,7 +175,7 @@ describe('safety rule 12', () => {
       await openExtensionPicker();
       await performAction(() =>
         fireEvent(
-          getVisibleScreen().UNSAFE_getByType(Picker),
+          getVisibleScreen().getByLabelText('How much more time?'),
           'valueChange',
           minutes,
           newIndex,

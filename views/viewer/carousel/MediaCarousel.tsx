@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {
@@ -36,9 +36,13 @@ export const MediaCarousel = ({
 }: MediaCarouselProps) => {
   const {width, height} = useSafeAreaFrame();
   const size = useMemo(() => ({width, height}), [width, height]);
+  const {gesture, scrollOffset, cancelSwipe} = pager.swipe;
+
+  // A gesture that is detached during a touch reports no release.
+  useEffect(() => cancelSwipe, [cancelSwipe]);
 
   return (
-    <GestureDetector gesture={pager.swipe.gesture}>
+    <GestureDetector gesture={gesture}>
       <View style={layoutStyles.fill} collapsable={false}>
         <PageAdjuster pager={pager} />
         <Carousel
@@ -48,7 +52,7 @@ export const MediaCarousel = ({
           renderWindowSize={RENDER_WINDOW_SIZE}
           scrollEnabled={false}
           onConfigurePanGesture={disableBuiltInPan}
-          scrollOffsetValue={pager.swipe.scrollOffset}
+          scrollOffsetValue={scrollOffset}
           itemSize={width}
           style={size}
           renderItem={({item: entry}) => (

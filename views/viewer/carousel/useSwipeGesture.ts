@@ -132,8 +132,14 @@ export const useSwipeGesture = ({
     reportIndex,
   ]);
 
+  const cancelSwipe = useCallback(() => {
+    swipeState.set(IDLE_SWIPE);
+    draggedPages.set(0);
+  }, [swipeState, draggedPages]);
+
   return {
     gesture,
+    cancelSwipe,
     scrollOffset,
     scrollToIndex,
     /** Reports the start and the end of each drag. */
