@@ -1,7 +1,4 @@
-import {GERMAN_VIEWER_MESSAGES} from './deViewer';
-
 export const GERMAN_MESSAGES: Record<string, string> = {
-  ...GERMAN_VIEWER_MESSAGES,
   'albumPicker.title': 'Alben für {name}',
   'albumPicker.albumsGroup': 'Nur diese Alben',
   'albumPicker.untitledAlbum': 'Album ohne Titel',
@@ -87,6 +84,9 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'excludedAssets.emptyTitle': 'Hier ist nichts verborgen',
   'excludedAssets.emptyBody':
     'Öffne „Ansehen und verbergen“ und tippe auf alles, was dein Kind nicht sehen soll.',
+
+  'extensionPicker.title': 'Wie viel Zeit noch?',
+  'extensionPicker.confirm': 'Weiterschauen',
 
   'home.singleTitle': 'Lust auf Bilder?',
   'home.multipleTitle': 'Wer schaut?',
@@ -340,6 +340,37 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'security.holdDuration': 'Haltedauer',
   'security.holdFootnote':
     'Halte die linke obere Ecke der Ansicht so lange gedrückt und gib dann deine PIN ein.',
+
+  'viewer.exit': 'Ansicht verlassen',
+  'viewer.hintTitle': 'Hier ist der Ausgang versteckt',
+  'viewer.hintBody':
+    'Halte diese Ecke {count, plural, one {# Sekunde} other {# Sekunden}} gedrückt und gib dann deine PIN ein.',
+  'viewer.hintKiosk':
+    '{type, select, appPinning {Die App-Fixierung} other {Geführter Zugriff}} hält dein Kind in der App. Mehr dazu unter „Eltern“.',
+  'viewer.hintDismiss': 'Verstanden',
+  'viewer.slides': 'Fotos und Videos',
+  'viewer.slide':
+    '{type, select, video {Video} other {Foto}} {position, number}',
+  'viewer.thumbnail':
+    '{type, select, video {Video} other {Foto}} {position, number} anzeigen',
+  'viewer.play': 'Abspielen',
+  'viewer.pause': 'Anhalten',
+  'viewer.mute': 'Ton ausschalten',
+  'viewer.unmute': 'Ton einschalten',
+  'viewer.scrubber': 'Position im Video',
+  'viewer.startSlideshow': 'Diashow starten',
+  'viewer.pauseSlideshow': 'Diashow anhalten',
+  'viewer.remainingTime':
+    'Noch {count, plural, one {# Minute} other {# Minuten}}',
+  'viewer.downloading': 'Wird aus iCloud geladen',
+  'viewer.waitingForWifi': 'Im WLAN verfügbar',
+  'viewer.failed': 'Laden hat nicht geklappt',
+  'viewer.swipeOn': 'Wische zum nächsten Bild.',
+  'viewer.empty': 'Hier ist noch nichts –\nfrag deine Eltern',
+  'viewer.queryFailed': 'Die Fotos ließen sich gerade nicht öffnen.',
+  'viewer.timeUpTitle': 'Die Zeit ist um',
+  'viewer.timeUpBody': 'Die Eule ruht sich aus.\nBis zum nächsten Mal!',
+  'viewer.moreTime': 'Mehr Zeit',
 
   'viewing.title': 'Ansicht',
 };
