@@ -105,3 +105,38 @@ describe('media is read-only', () => {
     ).toEqual([]);
   });
 });
+
+describe('the app switcher shows no media', () => {
+  test('the activity disables its screenshot from API 33', () => {
+    expect(codeByFileName['MainActivity.kt']).toMatch(
+      />= Build\.VERSION_CODES\.TIRAMISU\) \{\s*setRecentsScreenshotEnabled\(false\)/,
+    );
+  });
+});
+
+describe('type names resolve', () => {
+  const IMPLICIT_TYPE_NAMES = `
+    Array Boolean BuildConfig Collection Double Exception HashMap
+    IllegalArgumentException Int IntArray LinkedHashSet List Long LongArray Map
+    Nothing Number Runnable RuntimeException Set String Suppress Unit
+    UnsupportedOperationException Volatile
+  `.match(/\w+/g);
+  const declaredNames = Object.values(codeByFileName)
+    .join('\n')
+    .match(/(?<=\b(class|object) )\w+/g);
+
+  test.each(Object.keys(codeByFileName))(
+    '%s imports every library type that it names',
+    fileName => {
+      const code = codeByFileName[fileName].replace(/"[^"\n]*"/g, '');
+      const knownNames = [
+        ...IMPLICIT_TYPE_NAMES,
+        ...declaredNames,
+        ...(code.match(/(?<=^import .*\.)\w+$/gm) ?? []),
+      ];
+      const usedNames = code.match(/(?<![.\w])[A-Z][a-z]\w*/g);
+
+      expect(usedNames.filter(name => !knownNames.includes(name))).toEqual([]);
+    },
+  );
+});
