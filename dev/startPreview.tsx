@@ -12,6 +12,22 @@ const readCountParameter = (name: string) => {
   return value !== null && /^\d+$/.test(value) ? Number(value) : null;
 };
 
+/** On a phone a touch stays with the view it began on; a browser clicks the screen that replaced it. */
+const ignoreClicksAcrossScreens = () => {
+  let pressedElement: Element | null = null;
+  const recordPress = (event: Event) => {
+    pressedElement = event.target as Element;
+  };
+  const filterClick = (event: MouseEvent) => {
+    const isPointerClick = event.detail > 0;
+    if (isPointerClick && pressedElement?.closest('.screen[inert]')) {
+      event.stopPropagation();
+    }
+  };
+  window.addEventListener('pointerdown', recordPress, {capture: true});
+  window.addEventListener('click', filterClick, {capture: true});
+};
+
 /** Starts the real app with stand-ins for the phone's services. */
 export const startPreview = async (root: Root) => {
   const samples = await loadSampleAssets(readCountParameter('itemCount'));
@@ -24,6 +40,8 @@ export const startPreview = async (root: Root) => {
   window.devControls = createDevControls(device, services);
   // Inside the phone frame, the control panel is in the parent window.
   window.parent.devControls = window.devControls;
+
+  ignoreClicksAcrossScreens();
 
   performance.mark('startApp');
   startApp(services);
