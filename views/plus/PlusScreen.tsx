@@ -38,8 +38,8 @@ export const PlusScreen = () => {
       <ScrollContent header={<PlusHeader />}>
         <ActionLayout>
           <View style={styles.features}>
-            <FeatureList features={FEATURES} />
             {!isTrialOffered && <PlusStatusNotice status={status} />}
+            <FeatureList features={FEATURES} />
           </View>
           <ButtonStack>
             {isTrialOffered && (
