@@ -10,7 +10,7 @@ const SWIPE_INTERVAL_MS = 100;
 const FLING_REST_MS = 100;
 
 /** Real touch input through the Chrome DevTools Protocol. Each finger has a numeric id. */
-const createTouchscreen = async page => {
+export const createTouchscreen = async page => {
   const client = await page.context().newCDPSession(page);
   const fingers = new Map();
   let timestampMs = 0;
