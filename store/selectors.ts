@@ -50,10 +50,7 @@ export const selectUsableProfiles = createSelector(
 );
 
 /** Falls back to the default profile when `profileId` is deleted or needs Plus. */
-export const selectUsableProfile = (
-  state: StoreState,
-  profileId: string,
-): Profile =>
+const selectUsableProfile = (state: StoreState, profileId: string): Profile =>
   selectUsableProfiles(state).find(profile => profile.id === profileId) ??
   selectDefaultProfile(state);
 
