@@ -4,7 +4,7 @@ import {selectIsAppActive} from '../store/device';
 import {useStoreSelector} from '../store/hooks';
 import {Owl} from './illustrations/Owl';
 
-/** Hides media while the app is not active, and so from the app switcher's snapshot. */
+/** Hides media while the app is not active. On iOS, the app switcher's snapshot shows it too. */
 export const InactiveCover = () => {
   const isAppActive = useStoreSelector(selectIsAppActive);
 

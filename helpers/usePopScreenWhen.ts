@@ -1,13 +1,13 @@
 import {useEffect} from 'react';
 import {useServices} from '../services/services';
 
-/** Leaves a pushed screen that no longer applies, as when the trial ends while it is open. */
-export const usePopScreenWhen = (isObsolete: boolean): void => {
+/** Pops the screen exactly once when `shouldPop` becomes true, so a double tap is harmless. */
+export const usePopScreenWhen = (shouldPop: boolean): void => {
   const {navigator} = useServices();
 
   useEffect(() => {
-    if (isObsolete) {
+    if (shouldPop) {
       navigator.popScreen();
     }
-  }, [navigator, isObsolete]);
+  }, [navigator, shouldPop]);
 };

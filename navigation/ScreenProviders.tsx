@@ -1,9 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {LocalizationProvider} from '../helpers/LocalizationProvider';
 import {RouteContext} from '../helpers/route';
@@ -29,9 +26,7 @@ export const ScreenProviders = ({
       <Provider store={store}>
         <LocalizationProvider>
           <GestureHandlerRootView>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              {children}
-            </SafeAreaProvider>
+            <SafeAreaProvider>{children}</SafeAreaProvider>
           </GestureHandlerRootView>
         </LocalizationProvider>
       </Provider>

@@ -7,16 +7,17 @@ import {NewPinForm} from '../../components/pin/NewPinForm';
 import {PinVerification} from '../../components/pin/PinVerification';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {useServices} from '../../services/services';
+import {usePopScreenWhen} from '../../helpers/usePopScreenWhen';
 import {useStoreDispatch} from '../../store/hooks';
 import {savePin, verifyPin} from '../../store/thunks/pin';
 import {messages} from './messages';
 
 export const ChangePinScreen = () => {
   const {formatMessage} = useIntl();
-  const {navigator} = useServices();
   const dispatch = useStoreDispatch();
   const [step, setStep] = useState<'verify' | 'create' | 'done'>('verify');
+  const [isDismissed, setIsDismissed] = useState(false);
+  usePopScreenWhen(isDismissed);
 
   const verifyCurrentPin = async (pin: string) => {
     const result = await dispatch(verifyPin(pin));
@@ -57,7 +58,7 @@ export const ChangePinScreen = () => {
             <ButtonStack>
               <Button
                 label={formatMessage(messages.done)}
-                onPress={() => navigator.popScreen()}
+                onPress={() => setIsDismissed(true)}
               />
             </ButtonStack>
           </ActionLayout>

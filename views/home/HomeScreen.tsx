@@ -1,13 +1,15 @@
 import {useIntl} from 'react-intl';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {commonMessages} from '../../components/messages';
 import {Screen} from '../../components/Screen';
 import {WriteFailureNotice} from '../../components/WriteFailureNotice';
 import {SIZES} from '../../helpers/theme';
-import {useWindowLayout} from '../../helpers/useWindowLayout';
 import {selectPermissionStatus} from '../../store/device';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectDefaultProfile} from '../../store/profiles';
@@ -60,7 +62,7 @@ export const HomeScreen = () => {
   const profiles = useStoreSelector(selectUsableProfiles);
   const isLimited = useStoreSelector(selectPermissionStatus) === 'limited';
   const insets = useSafeAreaInsets();
-  const {width, height} = useWindowLayout();
+  const {width, height} = useSafeAreaFrame();
 
   const isSingle = profiles.length === 1;
   const paddingHorizontal =

@@ -1,4 +1,5 @@
 import {useFormik} from 'formik';
+import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {object, string} from 'yup';
 import {AppText} from '../../components/AppText';
@@ -26,7 +27,9 @@ export const NewProfileScreen = () => {
   const {formatMessage} = useIntl();
   const {navigator} = useServices();
   const dispatch = useStoreDispatch();
-  usePopScreenWhen(!useStoreSelector(selectIsPlusActive));
+  const isPlusActive = useStoreSelector(selectIsPlusActive);
+  const [isCancelled, setIsCancelled] = useState(false);
+  usePopScreenWhen(isCancelled || !isPlusActive);
   const usedColors = useStoreSelector(selectProfiles).map(
     profile => profile.color,
   );
@@ -67,7 +70,7 @@ export const NewProfileScreen = () => {
         <Button
           variant="text"
           label={formatMessage(commonMessages.cancel)}
-          onPress={() => navigator.popScreen()}
+          onPress={() => setIsCancelled(true)}
         />
       </ScrollContent>
     </Screen>
