@@ -32,8 +32,9 @@ export const Touchable = ({
 
   const handlePress = () => {
     // A screen reader activates a control without a touch event.
-    dispatch(recordGateInput());
-    onPress();
+    if (dispatch(recordGateInput())) {
+      onPress();
+    }
   };
 
   return (

@@ -21,11 +21,21 @@ export interface Gate {
   intent: GateIntent;
   isPassed: boolean;
   lastInputAtMs: number;
-  /** Store sheets, system pickers and biometric prompts that are on screen. */
+  /** Store sheets, system pickers and biometric prompts that were requested and have not ended. */
   systemSheetCount: number;
+  /** The app went to the background since the current system sheet was requested. */
+  wasBackgrounded: boolean;
   /** Set when a system sheet ended while the app was in the background. */
   resumePendingSinceMs: number | null;
 }
+
+const isIdle = ({isPassed, lastInputAtMs}: Gate, nowMs: number) =>
+  nowMs - lastInputAtMs >=
+  (isPassed ? PARENT_IDLE_TIMEOUT_MS : PIN_ENTRY_TIMEOUT_MS);
+
+/** Input proves that no system sheet covers the screen, so a slow store call is no exemption. */
+export const shouldCloseGateOnInput = (gate: Gate, nowMs: number): boolean =>
+  isIdle(gate, nowMs) || (gate.systemSheetCount > 0 && gate.wasBackgrounded);
 
 export const shouldCloseGate = (
   gate: Gate,
@@ -35,13 +45,9 @@ export const shouldCloseGate = (
   if (gate.systemSheetCount > 0) {
     return false;
   }
-  const timeoutMs = gate.isPassed
-    ? PARENT_IDLE_TIMEOUT_MS
-    : PIN_ENTRY_TIMEOUT_MS;
-  const isIdle = nowMs - gate.lastInputAtMs >= timeoutMs;
   const isResuming =
     gate.resumePendingSinceMs !== null &&
     nowMs - gate.resumePendingSinceMs < RESUME_TIMEOUT_MS;
 
-  return isIdle || (appState === 'background' && !isResuming);
+  return isIdle(gate, nowMs) || (appState === 'background' && !isResuming);
 };

@@ -23,17 +23,20 @@ export const GatedScreenFrame = ({children}: PropsWithChildren) => {
   );
 
   // The native back button sends no touch to this view, so leaving counts as input.
-  useEffect(() => () => dispatch(recordGateInput()), [dispatch]);
+  useEffect(
+    () => () => {
+      dispatch(recordGateInput());
+    },
+    [dispatch],
+  );
 
-  const recordTouch = () => {
-    dispatch(recordGateInput());
-    return false;
-  };
+  // Capturing a rejected touch keeps it from the control beneath.
+  const shouldCaptureTouch = () => !dispatch(recordGateInput());
 
   return (
     <View
       style={[styles.frame, !isGateOpen && styles.dismissing]}
-      onStartShouldSetResponderCapture={recordTouch}>
+      onStartShouldSetResponderCapture={shouldCaptureTouch}>
       {children}
     </View>
   );

@@ -1,4 +1,8 @@
-import {type GateIntent, shouldCloseGate} from '../../domain/gate';
+import {
+  type GateIntent,
+  shouldCloseGate,
+  shouldCloseGateOnInput,
+} from '../../domain/gate';
 import {selectAppState} from '../device';
 import {
   closeGate,
@@ -8,6 +12,7 @@ import {
   updateGate,
 } from '../gate';
 import {selectIsProfileLocked, selectNeedsPlusEndReview} from '../selectors';
+import {selectHasWriteFailure} from '../storage';
 import type {Thunk} from '../thunk';
 import {startProfileSession} from './session';
 
@@ -25,6 +30,7 @@ export const openGate =
         isPassed: false,
         lastInputAtMs: clock.getMonotonicTimeMs(),
         systemSheetCount: 0,
+        wasBackgrounded: false,
         resumePendingSinceMs: null,
       }),
     );
@@ -33,9 +39,13 @@ export const openGate =
 export const openProfile =
   (profileId: string): Thunk =>
   (dispatch, getState) => {
+    // Without a stored checkpoint, a force-quit would restart the timers.
+    const needsGate =
+      selectIsProfileLocked(getState(), profileId) ||
+      selectHasWriteFailure(getState());
     if (selectNeedsPlusEndReview(getState())) {
       dispatch(openGate({type: 'reviewPlusEnd'}));
-    } else if (selectIsProfileLocked(getState(), profileId)) {
+    } else if (needsGate) {
       dispatch(openGate({type: 'openProfile', profileId}));
     } else {
       dispatch(startProfileSession(profileId));
@@ -55,13 +65,18 @@ export const closeExpiredGate =
     }
   };
 
-/** Restarts the idle timeout. */
+/** Restarts the idle timeout. Returns false when the gate closed instead; the input must be dropped. */
 export const recordGateInput =
-  (): Thunk =>
+  (): Thunk<boolean> =>
   (dispatch, getState, {clock}) => {
-    if (selectIsGateOpen(getState())) {
-      dispatch(updateGate({lastInputAtMs: clock.getMonotonicTimeMs()}));
+    const gate = selectGate(getState());
+    if (gate === null) {
+      return true;
     }
+    const nowMs = clock.getMonotonicTimeMs();
+    const isAccepted = !shouldCloseGateOnInput(gate, nowMs);
+    dispatch(isAccepted ? updateGate({lastInputAtMs: nowMs}) : closeGate());
+    return isAccepted;
   };
 
 /** Keeps the gate open while `showSheet` has a store sheet, picker or prompt on screen. */
@@ -76,6 +91,7 @@ export const runSystemSheet =
       }
     };
 
+    dispatch(updateGate({wasBackgrounded: false}));
     addToSheetCount(1);
     try {
       return await showSheet();

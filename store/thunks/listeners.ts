@@ -37,6 +37,9 @@ const handleAppStateChange =
       dispatch(handleForeground());
       return;
     }
+    if (appState === 'background') {
+      dispatch(updateGate({wasBackgrounded: true}));
+    }
     dispatch(updateDevice({appState}));
     dispatch(checkDeadlines());
     dispatch(saveCheckpoint());

@@ -110,4 +110,20 @@ describe('safety rule 7: a store sheet', () => {
 
     expect(getScreenName()).toBe('Home');
   });
+
+  test('that never appeared does not let input revive an idle screen', async () => {
+    await advanceClock(app, 180_000);
+    await pressButton('Start 7-day trial');
+
+    expect(getScreenName()).toBe('Home');
+    expect(app.store.getState().entitlement.trialUsed).toBe(false);
+  });
+
+  test('that never appeared does not keep the parent area usable after the background', async () => {
+    await setAppState(app, 'background');
+    await setAppState(app, 'active');
+    await pressHardwareBack();
+
+    expect(getScreenName()).toBe('Home');
+  });
 });
