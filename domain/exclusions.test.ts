@@ -1,4 +1,4 @@
-import {createExclusionMatcher} from './exclusions';
+import {createExclusionMatcher, removeExclusions} from './exclusions';
 
 const asset = {id: 'a', creationTime: 1_000, width: 40, height: 30};
 const isExcluded = createExclusionMatcher([asset]);
@@ -24,4 +24,14 @@ test('an exclusion without creationTime does not match by dimensions', () => {
   expect(
     createExclusionMatcher([undatedAsset])({...undatedAsset, id: 'b'}),
   ).toBe(false);
+});
+
+test('removeExclusions removes the exclusion of a cropped asset', () => {
+  expect(removeExclusions([asset], {...asset, width: 10})).toEqual([]);
+});
+
+test('removeExclusions keeps the fingerprint when another asset has taken the id', () => {
+  expect(removeExclusions([asset], {...asset, creationTime: 7})).toEqual([
+    {...asset, id: null},
+  ]);
 });

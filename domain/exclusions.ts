@@ -1,9 +1,12 @@
 import type {MediaItem} from './media';
 
-export type ExcludedAsset = Pick<
+export interface ExcludedAsset extends Pick<
   MediaItem,
-  'id' | 'creationTime' | 'width' | 'height'
->;
+  'creationTime' | 'width' | 'height'
+> {
+  /** Null after a rebuilt media index has given the id to another asset. */
+  id: string | null;
+}
 
 /**
  * Identifies an asset after a rebuilt media index has changed its id.
@@ -27,4 +30,25 @@ export const createExclusionMatcher = (excludedAssets: ExcludedAsset[]) => {
 
   return (asset: ExcludedAsset): boolean =>
     ids.has(asset.id) || fingerprints.has(getFingerprint(asset));
+};
+
+export const getExcludedIds = (excludedAssets: ExcludedAsset[]): string[] =>
+  excludedAssets.flatMap(asset => asset.id ?? []);
+
+/** An exclusion whose id now belongs to `asset`, but not its creation time, keeps its fingerprint. */
+export const removeExclusions = (
+  excludedAssets: ExcludedAsset[],
+  asset: ExcludedAsset,
+): ExcludedAsset[] => {
+  const isMatch = createExclusionMatcher([asset]);
+
+  return excludedAssets.flatMap(exclusion => {
+    if (!isMatch(exclusion)) {
+      return exclusion;
+    }
+    const isIdReused =
+      getFingerprint(exclusion) !== null &&
+      exclusion.creationTime !== asset.creationTime;
+    return isIdReused ? {...exclusion, id: null} : [];
+  });
 };

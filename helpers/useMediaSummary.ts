@@ -1,4 +1,5 @@
 import {useCallback} from 'react';
+import {getExcludedIds} from '../domain/exclusions';
 import type {AssetQuery, MediaItem} from '../domain/media';
 import type {AssetPage, MediaLibrary} from '../services/mediaLibrary';
 import {useServices} from '../services/services';
@@ -51,7 +52,7 @@ export const useMediaSummary = ({
         findCover(mediaLibrary, query, firstPage, isAllowed),
         mediaLibrary.filterAssetIds({
           ...query,
-          assetIds: excludedAssets.map(asset => asset.id),
+          assetIds: getExcludedIds(excludedAssets),
         }),
       ]);
       return {cover, itemCount: firstPage.totalCount - excludedIds.length};

@@ -7,6 +7,7 @@ import {
   createExcludedAsset,
   createExclusionMatcher,
   type ExcludedAsset,
+  removeExclusions,
 } from '../domain/exclusions';
 
 const initialState: ExcludedAsset[] = [];
@@ -18,12 +19,10 @@ export const exclusionsSlice = createSlice({
     toggleExclusion: (
       excludedAssets,
       {payload: asset}: PayloadAction<ExcludedAsset>,
-    ) => {
-      const isSameAsset = createExclusionMatcher([asset]);
-      return excludedAssets.some(isSameAsset)
-        ? excludedAssets.filter(excludedAsset => !isSameAsset(excludedAsset))
-        : [...excludedAssets, createExcludedAsset(asset)];
-    },
+    ) =>
+      createExclusionMatcher(excludedAssets)(asset)
+        ? removeExclusions(excludedAssets, asset)
+        : [...excludedAssets, createExcludedAsset(asset)],
   },
   selectors: {selectExcludedAssets: excludedAssets => excludedAssets},
 });

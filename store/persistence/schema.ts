@@ -84,7 +84,7 @@ const entitlementSchema: ObjectSchema<Entitlement> = object({
 });
 
 const excludedAssetSchema: ObjectSchema<ExcludedAsset> = object({
-  id: string().required(),
+  id: string().defined().nullable(),
   creationTime: number().defined(),
   width: number().defined(),
   height: number().defined(),

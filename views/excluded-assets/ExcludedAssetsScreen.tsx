@@ -1,9 +1,10 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {AppText} from '../../components/AppText';
 import {BottomBar} from '../../components/BottomBar';
 import {ExclusionGrid} from '../../components/media-grid/ExclusionGrid';
 import {Screen} from '../../components/Screen';
+import {getExcludedIds} from '../../domain/exclusions';
 import {ALL_ASSETS_QUERY} from '../../domain/media';
 import {useLibraryData} from '../../helpers/useLibraryData';
 import {useServices} from '../../services/services';
@@ -16,19 +17,22 @@ const isNeverSkipped = () => false;
 export const ExcludedAssetsScreen = () => {
   const {formatMessage} = useIntl();
   const {mediaLibrary} = useServices();
-  const excludedAssets = useStoreSelector(selectExcludedAssets);
   // Fixed at mount, so an item that was included by mistake can be excluded again.
-  const [query] = useState(() => ({
-    ...ALL_ASSETS_QUERY,
-    assetIds: excludedAssets.map(asset => asset.id),
-  }));
+  const [excludedAssets] = useState(useStoreSelector(selectExcludedAssets));
+  const query = useMemo(
+    () => ({
+      ...ALL_ASSETS_QUERY,
+      assetIds: getExcludedIds(excludedAssets),
+    }),
+    [excludedAssets],
+  );
   const {data: existingIds = query.assetIds} = useLibraryData(
     useCallback(
       () => mediaLibrary.filterAssetIds(query),
       [mediaLibrary, query],
     ),
   );
-  const missingCount = query.assetIds.length - existingIds.length;
+  const missingCount = excludedAssets.length - existingIds.length;
 
   return (
     <Screen title={formatMessage(messages.title)}>
