@@ -26,6 +26,13 @@ export const getLockoutDurationMs = (failedAttempts: number): number => {
   return Math.min(INITIAL_LOCKOUT_MS * 2 ** doublingCount, MAX_LOCKOUT_MS);
 };
 
+/** Replaces an invalid record, whose remaining time is unknown. */
+export const createMaximumLockout = (nowMs: number): Lockout => ({
+  failedAttempts: LOCKOUT_ATTEMPT_THRESHOLD,
+  remainingMs: MAX_LOCKOUT_MS,
+  measuredAtMs: nowMs,
+});
+
 export const addFailedAttempt = (lockout: Lockout, nowMs: number): Lockout => {
   const failedAttempts = lockout.failedAttempts + 1;
   return {

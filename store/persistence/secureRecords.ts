@@ -37,11 +37,18 @@ export const writePinCredential = (
 ): Promise<void> =>
   storage.setItem('pinCredential', JSON.stringify(credential));
 
-export const readLockout = async (storage: SecureStorage): Promise<Lockout> => {
+/** Resolves null for an invalid record. */
+export const readLockout = async (
+  storage: SecureStorage,
+): Promise<Lockout | null> => {
   const json = await storage.getItem('lockout');
-  return json === null
-    ? NO_LOCKOUT
-    : lockoutSchema.validateSync(JSON.parse(json));
+  try {
+    return json === null
+      ? NO_LOCKOUT
+      : lockoutSchema.validateSync(JSON.parse(json));
+  } catch {
+    return null;
+  }
 };
 
 export const writeLockout = (

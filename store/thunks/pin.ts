@@ -1,6 +1,7 @@
 import {
   addFailedAttempt,
   advanceLockout,
+  createMaximumLockout,
   NO_LOCKOUT,
 } from '../../domain/lockout';
 import {
@@ -37,8 +38,10 @@ export const savePin =
 export const loadLockout =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, {secureStorage, clock}) => {
-    const storedLockout = await readLockout(secureStorage);
-    const lockout = advanceLockout(storedLockout, clock.getMonotonicTimeMs());
+    const nowMs = clock.getMonotonicTimeMs();
+    const storedLockout =
+      (await readLockout(secureStorage)) ?? createMaximumLockout(nowMs);
+    const lockout = advanceLockout(storedLockout, nowMs);
     dispatch(setLockout(lockout));
     if (storedLockout.remainingMs > 0) {
       // A reading from an earlier boot could restart the lockout at a later launch.

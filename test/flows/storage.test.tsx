@@ -154,3 +154,21 @@ test.each([
     expect(hasText(/reinstall the app to set a new PIN/)).toBe(true);
   },
 );
+
+test('safety rule 8: an invalid lockout record locks the keypad for 15 minutes', async () => {
+  const device = createOnboardedDevice();
+  device.secureStorage.items.lockout = '{';
+  await launchOnDevice(device);
+  await pressButton('Parents');
+
+  expect(hasText(/Try again in 15:00/)).toBe(true);
+});
+
+test('safety rule 11: a tile needs the gate while no checkpoint can be written', async () => {
+  const device = createOnboardedDevice(PRESETS.family);
+  device.keyValueStorage.failsWrites = true;
+  await launchOnDevice(device);
+  await pressButton('Mia');
+
+  expect(getScreenName()).toBe('PinGate');
+});
