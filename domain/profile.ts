@@ -106,3 +106,9 @@ export const localizeProfile = (profile: Profile, locale: Locale): Profile =>
   profile.isDefault && profile.name === DEFAULT_PROFILE_NAMES.en
     ? {...profile, name: DEFAULT_PROFILE_NAMES[locale]}
     : profile;
+
+/** The profiles that show all photos without a PIN while another one is limited to albums. */
+export const findWiderProfiles = (profiles: Profile[]): Profile[] =>
+  profiles.some(profile => profile.sourceMode === 'albums')
+    ? profiles.filter(profile => !isRestrictedProfile(profile))
+    : [];

@@ -12,6 +12,11 @@ export const GERMAN_MESSAGES: Record<string, string> = {
     '{count, plural, one {Dieses Profil zeigt} other {Diese Profile zeigen}} alle Fotos, und dein Kind könnte einfach darauf tippen.',
   'albumPicker.protectConfirm': 'Ja, PIN abfragen',
   'albumPicker.protectCancel': 'Nein, offen lassen',
+  'albumPicker.unlockQuestion': '„{name}“ ohne PIN öffnen?',
+  'albumPicker.unlockBody':
+    'Dieses Profil zeigt jetzt nur die Alben, die du auswählst.',
+  'albumPicker.unlockConfirm': 'Ja, ohne PIN',
+  'albumPicker.unlockCancel': 'Nein, weiter abfragen',
 
   'assetSelection.title': 'Nur diese zeigen',
   'assetSelection.instruction':
@@ -153,7 +158,7 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'newProfile.save': 'Speichern',
 
   'onboarding.progress': 'Schritt {stepNumber} von {stepCount}',
-  'onboarding.welcomeTitle': 'Gib das Handy weiter.\nBehalte deine Fotos.',
+  'onboarding.welcomeTitle': 'Handy aus der Hand.\nFotos in Sicherheit.',
   'onboarding.lookingTitle': 'Nur anschauen',
   'onboarding.lookingBody': 'Nichts lässt sich löschen, ändern oder teilen.',
   'onboarding.keyTitle': 'Du hast den Schlüssel',
@@ -173,7 +178,7 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'parentArea.children': 'Kinder',
   'parentArea.protection': 'Schutz',
   'parentArea.app': 'App',
-  'parentArea.selectionDescription': 'Auswählen, weitergeben',
+  'parentArea.selectionDescription': 'Auswählen und loslegen',
   'parentArea.trialOfferedTitle': 'Plus kostenlos testen',
   'parentArea.trialOfferedBody': '7 Tage lang Profile und Timer.',
   'parentArea.trialRunningTitle': 'Plus-Testphase',
@@ -199,13 +204,13 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'pin.lengthOption': '{count} Ziffern',
   'pin.confirmTitle': 'Noch einmal, bitte',
   'pin.confirmHint': 'Damit sich kein Tippfehler einschleicht.',
-  'pin.mismatch': 'Die PINs waren verschieden. Noch mal!',
+  'pin.mismatch': 'Die PINs stimmen nicht überein.',
   'pin.resetWarning':
     'Merk sie dir gut. Eine vergessene PIN lässt sich nur durch Neuinstallieren der App zurücksetzen.',
   'pin.saveFailed':
     'Die PIN konnte nicht gespeichert werden. Versuch es noch einmal.',
   'pin.incorrect': 'Falsche PIN. Versuch’s noch mal.',
-  'pin.lockedOut': 'Zu viele Versuche. Warte noch {time}.',
+  'pin.lockedOut': 'Zu oft falsch. Versuch es in {time} wieder.',
   'pin.storageError':
     'Die PIN konnte nicht geprüft werden. Versuch es noch einmal.',
 
@@ -332,7 +337,7 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'security.changePinDescription': '4 oder 6 Ziffern',
   'security.biometrics': 'Gesicht, Finger oder Gerätecode',
   'security.biometricsDescription':
-    'Wer dieses Handy entsperren kann, kommt durch',
+    'Wer dieses Handy entsperren kann, kommt auch in den Elternbereich',
   'security.biometricsUnavailableTitle': 'Auf diesem Handy nicht verfügbar',
   'security.biometricsUnavailableBody':
     'Nötig sind eine Displaysperre und bei Android mindestens Version 11.',
@@ -372,5 +377,5 @@ export const GERMAN_MESSAGES: Record<string, string> = {
   'viewer.timeUpBody': 'Die Eule ruht sich aus.\nBis zum nächsten Mal!',
   'viewer.moreTime': 'Mehr Zeit',
 
-  'viewing.title': 'Ansicht',
+  'viewing.title': 'Anzeige',
 };

@@ -132,3 +132,26 @@ describe('safety rule 3: limiting a profile to albums', () => {
     expect(hasText(/^Protect/)).toBe(false);
   });
 });
+
+test('safety rule 3: widening a profile beside a limited one asks to protect it', async () => {
+  const limited = {sourceMode: 'albums', albumIds: ['Zoo']};
+  await launchAtPicker({
+    defaultProfile: limited,
+    childProfiles: [{name: 'Mia', ...limited}],
+  });
+  await pressByRole('radio', /^All photos/);
+
+  expect(hasText('Protect Family with your PIN?')).toBe(true);
+});
+
+test('limiting a locked child profile offers to unlock it', async () => {
+  const {device} = await launchAtPicker({
+    defaultProfile: {requiresPin: true},
+    childProfiles: [{name: 'Mia', requiresPin: true}],
+    settings: {activeProfileId: 'Mia'},
+  });
+  await toggleAlbum('Zoo');
+  await pressButton('Yes, no PIN needed');
+
+  expect(getStoredState(device).profiles[1].requiresPin).toBe(false);
+});

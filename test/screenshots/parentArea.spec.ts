@@ -94,6 +94,15 @@ captureStates({
     )(page);
     await page.getByRole('checkbox', {name: 'Zoo'}).tap();
   },
+  'albums-unlock': async page => {
+    await createRoute(
+      {...family, childProfiles: [{name: 'Ida', requiresPin: true}]},
+      'Profiles',
+      'Ida',
+      'Albums',
+    )(page);
+    await page.getByRole('checkbox', {name: 'Zoo'}).tap();
+  },
   'grid-preview': async page => {
     await createRoute(cloud, 'Media sources', 'Preview and hide')(page);
     await tapTwoCells(page);

@@ -13,4 +13,8 @@ export const messages = defineScopedMessages('albumPicker', {
     '{count, plural, one {That profile shows} other {Those profiles show}} all photos, and your child could simply tap {count, plural, one {it} other {one}}.',
   protectConfirm: 'Yes, ask for the PIN',
   protectCancel: 'No, leave open',
+  unlockQuestion: 'Open {name} without your PIN?',
+  unlockBody: 'This profile now shows only the albums you choose.',
+  unlockConfirm: 'Yes, no PIN needed',
+  unlockCancel: 'No, keep asking',
 });
