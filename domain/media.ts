@@ -43,6 +43,3 @@ export const ALL_ASSETS_QUERY: AssetQuery = {
   assetIds: null,
   type: 'all',
 };
-
-export const hasLibraryAccess = (status: PermissionStatus): boolean =>
-  status === 'granted' || status === 'limited';

@@ -50,7 +50,7 @@ export interface MediaLibrary {
   /** Resolves when the system's picker for limited access has closed. */
   presentLimitedPicker(): Promise<void>;
   openSystemSettings(): Promise<void>;
-  /** Includes empty albums, so an album that is absent has been deleted. */
+  /** Includes empty albums on iOS. An Android album is a directory, and exists only while it holds media. */
   listAlbums(): Promise<Album[]>;
   getAssets(request: AssetPageRequest): Promise<AssetPage>;
   releaseSnapshot(snapshotId: string): void;

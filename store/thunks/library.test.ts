@@ -30,6 +30,7 @@ describe('safety rule 1: removeDeletedAlbums', () => {
     {permissionStatus: 'limited'},
     {permissionStatus: 'denied'},
     {queryOutcome: 'error'},
+    {removedAlbumIds: ['Zoo', 'Farm', 'Home']},
   ])('keeps every album when the library has %j', async mediaLibrary => {
     expect(
       getAlbumIds(await launchStore({...PRESETS.family, mediaLibrary})),

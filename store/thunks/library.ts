@@ -41,7 +41,7 @@ export const changeLimitedSelection =
     await dispatch(refreshPermissionStatus());
   };
 
-/** Limited access and errors also list no albums, so neither counts as a deletion. */
+/** Limited access, an error and a media index rebuild also list no albums; none is a deletion. */
 export const removeDeletedAlbums =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, {mediaLibrary}) => {
@@ -53,8 +53,8 @@ export const removeDeletedAlbums =
     if (selectedIds.length === 0 || !(await hasFullAccess())) {
       return;
     }
-    const albums = await mediaLibrary.listAlbums().catch(() => null);
-    if (albums === null || !(await hasFullAccess())) {
+    const albums = await mediaLibrary.listAlbums().catch(() => []);
+    if (albums.length === 0 || !(await hasFullAccess())) {
       return;
     }
     const existingIds = new Set(albums.map(album => album.id));

@@ -2,7 +2,6 @@ import {
   type Album,
   ALL_ASSETS_QUERY,
   type AssetQuery,
-  hasLibraryAccess,
   type MediaItem,
   type PermissionStatus,
 } from '../../domain/media';
@@ -208,7 +207,8 @@ export class FakeMediaLibrary implements MediaLibrary {
 
   private findAssets({albumIds, assetIds, type}: AssetQuery) {
     const {permissionStatus, limitedAssetCount, removedAssetIds} = this.state;
-    if (!hasLibraryAccess(permissionStatus) || assetIds?.length === 0) {
+    const hasAccess = ['granted', 'limited'].includes(permissionStatus);
+    if (!hasAccess || assetIds?.length === 0) {
       return [];
     }
     let assets = this.assets;
