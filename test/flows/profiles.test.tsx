@@ -159,3 +159,9 @@ describe('safety rule 3: a profile with requiresPin', () => {
     expect(getScreenName()).toBe('Viewer');
   });
 });
+
+test('the tile shows no count while cloud-only items are skipped', async () => {
+  await launchApp({settings: {cloudDownload: 'off'}});
+
+  expect(hasText(/photos and videos/)).toBe(false);
+});

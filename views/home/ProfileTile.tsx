@@ -6,6 +6,7 @@ import {Touchable} from '../../components/Touchable';
 import type {Profile} from '../../domain/profile';
 import {SIZES, useColors} from '../../helpers/theme';
 import {useMediaSummary} from '../../helpers/useMediaSummary';
+import {useServices} from '../../services/services';
 import {selectIsGatePassed} from '../../store/gate';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {
@@ -29,10 +30,14 @@ const TileIcon = ({name}: {name: IconName}) => (
 
 const CoverContent = ({profile, isLarge}: TileContentProps) => {
   const {formatMessage} = useIntl();
-  const {query} = useStoreSelector(state =>
+  const {mediaLibrary} = useServices();
+  const {query, cloudDownload} = useStoreSelector(state =>
     selectEffectiveSettings(state, profile.id),
   );
   const summary = useMediaSummary(query);
+  // The count includes cloud-only items, which are skipped while downloads are off.
+  const isCountExact =
+    cloudDownload === 'wifi' || !mediaLibrary.supportsCloudAssets;
   const caption =
     summary &&
     formatMessage(commonMessages.mediaCount, {
@@ -51,7 +56,11 @@ const CoverContent = ({profile, isLarge}: TileContentProps) => {
           testID={`profile-cover-${summary.cover.id}`}
         />
       )}
-      <TileLabel profile={profile} isLarge={isLarge} caption={caption} />
+      <TileLabel
+        profile={profile}
+        isLarge={isLarge}
+        caption={isCountExact ? caption : undefined}
+      />
     </>
   );
 };
