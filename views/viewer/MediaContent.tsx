@@ -6,6 +6,7 @@ import {PlaylistPlaceholder} from './PlaylistPlaceholder';
 import {TopControls} from './TopControls';
 import {usePager} from './usePager';
 import {usePlayback} from './usePlayback';
+import {usePreloading} from './usePreloading';
 
 interface MediaContentProps {
   session: Session;
@@ -22,6 +23,7 @@ export const MediaContent = ({
   const {settings} = session;
   const pager = usePager(settings);
   const playback = usePlayback({settings, pager, isSuspended, fadeStartMs});
+  const isPreloading = usePreloading(pager);
   const {entries, status, retryLoad} = pager.playlist;
 
   if (session.state === 'ended') {
@@ -35,18 +37,25 @@ export const MediaContent = ({
       {settings.background === 'ambient' && (
         <AmbientBackground entries={entries} currentIndex={pager.index} />
       )}
-      <MediaCarousel pager={pager} playback={playback} settings={settings} />
+      <MediaCarousel
+        pager={pager}
+        playback={playback}
+        settings={settings}
+        isPreloading={isPreloading}
+      />
       {!settings.quietMode && (
         <>
           <TopControls
             deadlineMs={getDeadlineMs(session)}
             slideshow={settings.slideshowEnabled ? playback.slideshow : null}
           />
-          <BottomControls
-            pager={pager}
-            video={playback.video}
-            showThumbnails={settings.showThumbnails}
-          />
+          {isPreloading && (
+            <BottomControls
+              pager={pager}
+              video={playback.video}
+              showThumbnails={settings.showThumbnails}
+            />
+          )}
         </>
       )}
     </>

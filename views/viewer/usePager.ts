@@ -8,7 +8,6 @@ import {selectExclusionMatcher} from '../../store/exclusions';
 import {useStoreSelector} from '../../store/hooks';
 import {useSwipeGesture} from './carousel/useSwipeGesture';
 
-const LOOKAHEAD_COUNT = 10;
 const PAGE_RETRY_INTERVAL_MS = 3_000;
 
 export type Pager = ReturnType<typeof usePager>;
@@ -26,7 +25,7 @@ export const usePager = ({
     [isExcluded, cloudDownload],
   );
   const playlist = usePlaylist({query, isRandom: slideshowRandom, isSkipped});
-  const {entries, status, loadThrough, retryLoad} = playlist;
+  const {entries, status, retryLoad} = playlist;
 
   // A sequence, unlike an index, keeps the current item when others are removed.
   const [sequence, setSequence] = useState(0);
@@ -40,12 +39,6 @@ export const usePager = ({
       [entries],
     ),
   });
-
-  useEffect(() => {
-    if (status === 'ready') {
-      loadThrough(index + LOOKAHEAD_COUNT);
-    }
-  }, [status, index, loadThrough]);
 
   const hasPageFailed = status === 'failed' && entries.length > 0;
   useEffect(() => {

@@ -27,12 +27,15 @@ interface MediaCarouselProps {
   pager: Pager;
   playback: Playback;
   settings: EffectiveSettings;
+  /** While false, only the current slide is mounted. */
+  isPreloading: boolean;
 }
 
 export const MediaCarousel = ({
   pager,
   playback,
   settings,
+  isPreloading,
 }: MediaCarouselProps) => {
   const {width, height} = useSafeAreaFrame();
   const size = useMemo(() => ({width, height}), [width, height]);
@@ -49,7 +52,7 @@ export const MediaCarousel = ({
           data={pager.playlist.entries}
           keyExtractor={getEntryKey}
           defaultIndex={pager.index}
-          renderWindowSize={RENDER_WINDOW_SIZE}
+          renderWindowSize={isPreloading ? RENDER_WINDOW_SIZE : 1}
           scrollEnabled={false}
           onConfigurePanGesture={disableBuiltInPan}
           scrollOffsetValue={scrollOffset}

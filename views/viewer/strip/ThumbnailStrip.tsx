@@ -1,10 +1,11 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useCallback, useEffect, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {getEntryKey, type PlaylistEntry} from '../../../domain/playlist';
+import {FadeIn} from '../Fade';
 import {Thumbnail, THUMBNAIL_CELL} from './Thumbnail';
 
 const FREE_CONTENT_POSITION = {disabled: true};
@@ -41,7 +42,7 @@ export const ThumbnailStrip = ({
   }, [centerCurrentItem, isMotionReduced, width]);
 
   return (
-    <View style={styles.strip} testID="strip">
+    <FadeIn style={styles.strip} testID="strip">
       <FlashList
         ref={listRef}
         horizontal
@@ -65,7 +66,7 @@ export const ThumbnailStrip = ({
         onLoad={() => centerCurrentItem(false)}
         onEndReached={onEndReached}
       />
-    </View>
+    </FadeIn>
   );
 };
 
