@@ -65,12 +65,12 @@ export const createTouchscreen = async page => {
   };
 
   /** Swipes `count` times at 10 a second. */
-  const swipeForward = async (count = 1) => {
+  const repeatSwipe = async (distance, count = 1) => {
     for (let swipeIndex = 1; swipeIndex < count; swipeIndex += 1) {
-      await swipeBy(-SWIPE_DISTANCE, 0);
+      await swipeBy(distance, 0);
       timestampMs += SWIPE_INTERVAL_MS - (MOVE_STEP_COUNT + 2) * FRAME_MS;
     }
-    await swipeBy(-SWIPE_DISTANCE);
+    await swipeBy(distance);
   };
 
   return {
@@ -78,7 +78,8 @@ export const createTouchscreen = async page => {
     moveFingers: waitForDispatch(moveFingers),
     releaseFinger: waitForDispatch(releaseFinger),
     swipeBy: waitForDispatch(swipeBy),
-    swipeForward: waitForDispatch(swipeForward),
+    swipeForward: waitForDispatch(count => repeatSwipe(-SWIPE_DISTANCE, count)),
+    swipeBack: waitForDispatch(count => repeatSwipe(SWIPE_DISTANCE, count)),
   };
 };
 
