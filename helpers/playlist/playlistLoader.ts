@@ -43,6 +43,7 @@ export const createPlaylistLoader = (
   let reader: SnapshotReader | null = null;
   let requestedCount = 1;
   let nextSequence = 0;
+  let cycleStartSequence = 0;
   let skippedCount = 0;
   let hasLibraryChanged = false;
   let isOpen = false;
@@ -70,7 +71,14 @@ export const createPlaylistLoader = (
     const items = page.filter(item => !isSkipped(item));
     skippedCount = items.length === 0 ? skippedCount + pageSize : 0;
 
-    if (items.length > 0 || source.isExhausted()) {
+    const isEmptyCycle =
+      source.isExhausted() &&
+      items.length === 0 &&
+      nextSequence === cycleStartSequence;
+    if (isEmptyCycle && state.entries.length > 0) {
+      // Every item of the previous cycle is skipped now.
+      resetPlaylist();
+    } else if (items.length > 0 || source.isExhausted()) {
       const entries = appendItems(state.entries, items, nextSequence);
       nextSequence += items.length;
       updateState({entries, status: 'ready', isComplete: source.isExhausted()});
@@ -160,6 +168,7 @@ export const createPlaylistLoader = (
       startNextCycle: () => {
         if (state.isComplete && state.entries.length > 0) {
           reader?.rewind();
+          cycleStartSequence = nextSequence;
           updateState({isComplete: false});
           loadThrough(state.entries.length);
         }

@@ -112,7 +112,7 @@ export const holdExit = () =>
   );
 
 /** Lets time pass while photos load, and returns the ids shown, in order. */
-export const watchSlides = async durationMs => {
+export const collectShownAssetIds = async durationMs => {
   const assetIds = [getCurrentAssetId()];
   for (let timeMs = 0; timeMs < durationMs; timeMs += TICK_INTERVAL_MS) {
     loadPhotos();

@@ -48,12 +48,14 @@ export const TopControls = ({deadlineMs, slideshow}: TopControlsProps) => {
       {slideshow && (
         <ControlButton
           label={formatMessage(
-            slideshow.isOn ? messages.pauseSlideshow : messages.startSlideshow,
+            slideshow.isPaused
+              ? messages.startSlideshow
+              : messages.pauseSlideshow,
           )}
           onPress={slideshow.toggleSlideshow}
           style={[layoutStyles.scrim, styles.slideshowButton]}>
           <Icon
-            name={slideshow.isOn ? 'pause' : 'play-square'}
+            name={slideshow.isPaused ? 'play-square' : 'pause'}
             color="white"
             size={26}
           />

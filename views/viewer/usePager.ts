@@ -1,11 +1,9 @@
 import {useCallback, useEffect, useState} from 'react';
-import {isSkippedCloudItem} from '../../domain/cloudPolicy';
 import type {EffectiveSettings} from '../../domain/effectiveSettings';
-import type {MediaItem} from '../../domain/media';
 import {findEntryIndex} from '../../domain/playlist';
 import {usePlaylist} from '../../helpers/playlist/usePlaylist';
-import {selectExclusionMatcher} from '../../store/exclusions';
 import {useStoreSelector} from '../../store/hooks';
+import {selectSkipMatcher} from '../../store/skipSelectors';
 import {useSwipeGesture} from './carousel/useSwipeGesture';
 
 const PAGE_RETRY_INTERVAL_MS = 3_000;
@@ -13,17 +11,8 @@ const PAGE_RETRY_INTERVAL_MS = 3_000;
 export type Pager = ReturnType<typeof usePager>;
 
 /** The session's playlist, the current entry, and the gesture that changes it. */
-export const usePager = ({
-  query,
-  slideshowRandom,
-  cloudDownload,
-}: EffectiveSettings) => {
-  const isExcluded = useStoreSelector(selectExclusionMatcher);
-  const isSkipped = useCallback(
-    (item: MediaItem) =>
-      isExcluded(item) || isSkippedCloudItem(item, cloudDownload),
-    [isExcluded, cloudDownload],
-  );
+export const usePager = ({query, slideshowRandom}: EffectiveSettings) => {
+  const isSkipped = useStoreSelector(selectSkipMatcher);
   const playlist = usePlaylist({query, isRandom: slideshowRandom, isSkipped});
   const {entries, status, retryLoad} = playlist;
 

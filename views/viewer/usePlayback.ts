@@ -52,9 +52,11 @@ export const usePlayback = ({
     return () => keepAwake.setEnabled(false);
   }, [keepAwake, shouldKeepAwake]);
 
+  // A paused video holds the slideshow, so its button offers to start it.
+  const isSlideshowPaused = !isSlideshowOn || video.isPaused;
   const toggleSlideshow = () => {
-    setIsSlideshowOn(!isSlideshowOn);
-    if (!isSlideshowOn) {
+    setIsSlideshowOn(isSlideshowPaused);
+    if (isSlideshowPaused) {
       video.setIsPaused(false);
     }
   };
@@ -62,7 +64,12 @@ export const usePlayback = ({
   return {
     isSuspended,
     video,
-    slideshow: {...slideshow, isOn: isSlideshowOn, toggleSlideshow},
+    slideshow: {
+      ...slideshow,
+      isOn: isSlideshowOn,
+      isPaused: isSlideshowPaused,
+      toggleSlideshow,
+    },
     setSlideStatus,
     updateItem: pager.playlist.updateItem,
   };

@@ -7,7 +7,7 @@ import {
   getMountedAssetIds,
   launchViewer,
   swipeToEnd,
-  watchSlides,
+  collectShownAssetIds,
 } from '../../support/viewer';
 
 const ASSETS = createAssets(3);
@@ -42,7 +42,9 @@ describe('exclusions', () => {
       slideshowRandom: true,
       slideshowIntervalSec: 3,
     });
-    expect(new Set(await watchSlides(20_000))).toEqual(new Set(ALLOWED_IDS));
+    expect(new Set(await collectShownAssetIds(20_000))).toEqual(
+      new Set(ALLOWED_IDS),
+    );
   });
 });
 

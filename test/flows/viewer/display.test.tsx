@@ -15,7 +15,7 @@ import {
   launchViewer,
   swipeBack,
   swipeForward,
-  watchSlides,
+  collectShownAssetIds,
 } from '../../support/viewer';
 
 const launchVideos = profile =>
@@ -36,7 +36,7 @@ describe('acceptance check 12', () => {
 
   test('quiet mode loops a video outside a slideshow', async () => {
     await launchVideos({quietMode: true});
-    await watchSlides(9_000);
+    await collectShownAssetIds(9_000);
     expect(getPlayerProps()).toMatchObject({repeat: true, paused: false});
   });
 });
@@ -115,7 +115,7 @@ describe('video', () => {
 
   test('Play starts an ended video from the beginning', async () => {
     await launchVideos();
-    await watchSlides(9_000);
+    await collectShownAssetIds(9_000);
     await pressButton('Play');
     await advanceTime(1_000);
     expect(hasText('0:01')).toBe(true);

@@ -14,7 +14,7 @@ import {
   launchViewer,
   swipeBack,
   swipeForward,
-  watchSlides,
+  collectShownAssetIds,
 } from '../../support/viewer';
 
 const launchSlideshow = ({profile, ...preset} = {}) =>
@@ -26,15 +26,15 @@ const launchSlideshow = ({profile, ...preset} = {}) =>
 
 /** Asserts that the current slide stays for `durationMs`, within a second, and then `nextId` shows. */
 const expectAdvanceAfter = async (durationMs, nextId) => {
-  expect(await watchSlides(durationMs - 500)).toHaveLength(1);
-  await watchSlides(1_250);
+  expect(await collectShownAssetIds(durationMs - 500)).toHaveLength(1);
+  await collectShownAssetIds(1_250);
   expect(getCurrentAssetId()).toBe(nextId);
 };
 
 describe('order', () => {
   test('a new cycle starts after the last item', async () => {
     await launchSlideshow();
-    expect(await watchSlides(14_000)).toEqual([
+    expect(await collectShownAssetIds(14_000)).toEqual([
       'asset-0',
       'asset-1',
       'asset-2',
@@ -48,7 +48,7 @@ describe('order', () => {
       assets: createAssets(6),
       profile: {slideshowRandom: true},
     });
-    const shownIds = await watchSlides(18_000);
+    const shownIds = await collectShownAssetIds(18_000);
     expect(new Set(shownIds.slice(0, 6)).size).toBe(6);
   });
 
@@ -57,14 +57,14 @@ describe('order', () => {
       assets: createAssets(50),
       profile: {slideshowRandom: true},
     });
-    const shownIds = await watchSlides(7_000);
+    const shownIds = await collectShownAssetIds(7_000);
     await swipeBack();
     expect(getCurrentAssetId()).toBe(shownIds.at(-2));
   });
 
   test('a single video plays again after its end', async () => {
     await launchSlideshow({assets: createAssetsFromPaths(['only.mp4'])});
-    await watchSlides(10_500);
+    await collectShownAssetIds(10_500);
     expect(hasText('0:02')).toBe(true);
   });
 });
@@ -81,7 +81,7 @@ describe('interval', () => {
     ['that stays on the item', swipeBack, 'asset-1'],
   ])('a swipe %s restarts the interval', async (_result, swipe, nextId) => {
     await launchSlideshow();
-    await watchSlides(2_000);
+    await collectShownAssetIds(2_000);
     await swipe();
     await expectAdvanceAfter(3_000, nextId);
   });
@@ -93,7 +93,7 @@ describe('interval', () => {
   ])('%s pauses the slideshow', async (_cause, pauseSlideshow) => {
     const app = await launchSlideshow();
     await pauseSlideshow(app);
-    expect(await watchSlides(12_000)).toEqual(['asset-0']);
+    expect(await collectShownAssetIds(12_000)).toEqual(['asset-0']);
   });
 
   test('Start slideshow resumes a paused slideshow', async () => {
@@ -105,7 +105,7 @@ describe('interval', () => {
 
   test('there is no slideshow when slideshowEnabled is false', async () => {
     await launchSlideshow({profile: {slideshowEnabled: false}});
-    expect(await watchSlides(5_000)).toEqual(['asset-0']);
+    expect(await collectShownAssetIds(5_000)).toEqual(['asset-0']);
     expect(getButtonLabels()).not.toContain('Start slideshow');
   });
 });
@@ -168,4 +168,22 @@ describe('keep-awake', () => {
     await advanceClock(app, 66_000);
     expect(app.keepAwake.isEnabled).toBe(false);
   });
+});
+
+test('a slideshow whose items have all become skipped shows the empty state', async () => {
+  const {device} = await launchSlideshow({settings: {cloudDownload: 'off'}});
+  device.mediaLibrary.isCloudOnlyById = {
+    'asset-0': true,
+    'asset-1': true,
+    'asset-2': true,
+  };
+  await collectShownAssetIds(12_000);
+  expect(hasText(/No media here yet/)).toBe(true);
+});
+
+test('the slideshow button resumes a video that the child paused', async () => {
+  await launchSlideshow({assets: createAssetsFromPaths(['a.mp4', 'b.jpg'])});
+  await pressButton('Pause');
+  await pressButton('Start slideshow');
+  expect(getPlayerProps().paused).toBe(false);
 });

@@ -4,7 +4,7 @@ import {Fade, FADE_MS} from '../Fade';
 import {layoutStyles} from '../layout';
 import {LoadingIndicator} from '../LoadingIndicator';
 import {CenterGlyph} from '../video/CenterGlyph';
-import {VideoPlayer} from '../video/VideoPlayer';
+import {InlinePlayer} from '../video/InlinePlayer';
 import {SlideImage} from './SlideImage';
 import {SlidePlaceholder} from './SlidePlaceholder';
 import type {SlideProps} from './slideProps';
@@ -27,7 +27,7 @@ export const VideoSlide = ({item, settings, playback}: SlideProps) => {
   return (
     <>
       {playback && (
-        <VideoPlayer
+        <InlinePlayer
           uri={item.uri}
           playback={playback}
           isReady={isReady}

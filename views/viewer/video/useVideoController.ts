@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import type {VideoRef} from 'react-native-video';
 import type {PlaylistEntry} from '../../../domain/playlist';
 import type {SlideStatus} from '../../../domain/slideshow';
@@ -30,6 +30,14 @@ export const useVideoController = ({
   const [durationSec, setDurationSec] = useState(0);
   const [isMuted, setIsMuted] = useState(startMuted);
   const [isPaused, setIsPaused] = useEntryFlag(entry?.sequence);
+  const positionSecRef = useRef(0);
+
+  useLayoutEffect(() => {
+    positionSecRef.current = 0;
+    return positions.addListener(positionSec => {
+      positionSecRef.current = positionSec;
+    });
+  }, [positions, entry?.sequence]);
 
   useEffect(() => {
     // On Android, setting the volume makes a muted player audible.
@@ -54,6 +62,12 @@ export const useVideoController = ({
     toggleMuted: () => setIsMuted(!isMuted),
     reportPosition: positions.emit,
     addPositionListener: positions.addListener,
+    /** The player is unmounted while time is up; an extension continues where it stopped. */
+    restorePosition: () => {
+      if (positionSecRef.current > 0) {
+        playerRef.current?.seek(positionSecRef.current);
+      }
+    },
     seekToPosition: (positionSec: number) => {
       playerRef.current?.seek(positionSec);
       positions.emit(positionSec);

@@ -4,7 +4,7 @@ import Video, {type OnLoadData, type OnProgressData} from 'react-native-video';
 import {layoutStyles} from '../layout';
 import type {Playback} from '../usePlayback';
 
-interface VideoPlayerProps {
+interface InlinePlayerProps {
   uri: string;
   playback: Playback;
   /** The first frame is on screen. Playback waits for it, so sound never precedes the picture. */
@@ -14,19 +14,21 @@ interface VideoPlayerProps {
   onError: () => void;
 }
 
-export const VideoPlayer = ({
+export const InlinePlayer = ({
   uri,
   playback: {video, slideshow, isSuspended},
   isReady,
   isLooping,
   onReady,
   onError,
-}: VideoPlayerProps) => {
+}: InlinePlayerProps) => {
   const source = useMemo(() => ({uri}), [uri]);
   const lastPositionRef = useRef(0);
 
-  const handleLoad = ({duration}: OnLoadData) =>
+  const handleLoad = ({duration}: OnLoadData) => {
     video.setDurationSec(Number.isFinite(duration) ? Math.max(0, duration) : 0);
+    video.restorePosition();
+  };
 
   const handleProgress = ({currentTime}: OnProgressData) => {
     // A stalled player can keep reporting the same position.
