@@ -1,6 +1,6 @@
 module.exports = {
   // Codegen reads the specs.
-  entry: ['index.js', 'native/specs/*.ts'],
+  entry: ['native/specs/*.ts'],
   // The preview's bundler resolves `react-native` to it.
   ignoreDependencies: ['react-native-web'],
 };

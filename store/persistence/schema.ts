@@ -2,6 +2,7 @@ import {
   array,
   boolean,
   type InferType,
+  mixed,
   number,
   object,
   type ObjectSchema,
@@ -83,12 +84,15 @@ const entitlementSchema: ObjectSchema<Entitlement> = object({
   trialUsed: boolean().defined(),
 });
 
-const excludedAssetSchema: ObjectSchema<ExcludedAsset> = object({
-  id: string().defined().nullable(),
-  creationTime: number().defined(),
-  width: number().defined(),
-  height: number().defined(),
-});
+const isExcludedAsset = (asset?: Partial<ExcludedAsset>) =>
+  (typeof asset?.id === 'string' || asset?.id === null) &&
+  [asset.creationTime, asset.width, asset.height].every(Number.isFinite);
+
+// An object schema per element would delay the launch once there are thousands.
+const excludedAssetsSchema = mixed(
+  (value): value is ExcludedAsset[] =>
+    Array.isArray(value) && value.every(isExcludedAsset),
+);
 
 const checkpointSchema: ObjectSchema<Checkpoint> = object({
   session: object({
@@ -123,7 +127,7 @@ export const storedStateSchema = object({
   settings: settingsSchema.defined(),
   profiles: array(profileSchema.defined()).defined(),
   entitlement: entitlementSchema.defined(),
-  excludedAssets: array(excludedAssetSchema.defined()).defined(),
+  excludedAssets: excludedAssetsSchema.defined(),
   checkpoint: checkpointSchema.defined().nullable(),
 })
   .defined()

@@ -77,6 +77,10 @@ describe('safety rule 14: corrupt data', () => {
       'a missing slice',
       state => JSON.stringify({...state, excludedAssets: undefined}),
     ],
+    [
+      'an invalid excluded asset',
+      state => JSON.stringify({...state, excludedAssets: [{id: 'a'}]}),
+    ],
     ['no default profile', state => JSON.stringify({...state, profiles: []})],
     [
       'a value out of range',

@@ -7,7 +7,8 @@ import {SettingsGroup} from '../../components/forms/SettingsGroup';
 import {LibraryAccessNotice} from '../../components/LibraryAccessNotice';
 import {commonMessages} from '../../components/messages';
 import {ALL_ASSETS_QUERY} from '../../domain/media';
-import {useMediaSummary} from '../../helpers/useMediaSummary';
+import {useCover} from '../../helpers/useCover';
+import {useItemCount} from '../../helpers/useItemCount';
 import {AlbumCover} from './AlbumCover';
 import {messages} from './messages';
 
@@ -23,7 +24,8 @@ export const AlbumListHeader = ({
   onSelectAll,
 }: AlbumListHeaderProps) => {
   const {formatMessage} = useIntl();
-  const summary = useMediaSummary(ALL_ASSETS_QUERY);
+  const cover = useCover(ALL_ASSETS_QUERY);
+  const count = useItemCount(ALL_ASSETS_QUERY);
 
   return (
     <FormColumn style={styles.header}>
@@ -31,11 +33,12 @@ export const AlbumListHeader = ({
       <SettingsGroup>
         <CheckRow
           role="radio"
-          leading={<AlbumCover cover={summary?.cover} />}
+          leading={<AlbumCover cover={cover} />}
           title={formatMessage(commonMessages.allPhotos)}
           description={
-            summary &&
-            formatMessage(commonMessages.itemCount, {count: summary.itemCount})
+            count === undefined
+              ? undefined
+              : formatMessage(commonMessages.itemCount, {count})
           }
           isChecked={isAllSelected}
           onPress={onSelectAll}

@@ -3,7 +3,7 @@ import {AppText} from '../../components/AppText';
 import {BottomBar} from '../../components/BottomBar';
 import {commonMessages} from '../../components/messages';
 import {useSourceText} from '../../components/profile/useSourceText';
-import {useMediaSummary} from '../../helpers/useMediaSummary';
+import {useItemCount} from '../../helpers/useItemCount';
 import {useStoreSelector} from '../../store/hooks';
 import {selectEffectiveSettings} from '../../store/selectors';
 import {messages} from './messages';
@@ -15,18 +15,18 @@ export const SelectionTotal = ({profileId}: {profileId: string}) => {
     selectEffectiveSettings(state, profileId),
   );
   const sourceText = useSourceText(profileId);
-  const summary = useMediaSummary(query);
+  const count = useItemCount(query);
 
   const getTotalText = () => {
     if (query.albumIds?.length === 0) {
       return formatMessage(messages.nothingSelected);
     }
-    if (summary === undefined) {
+    if (count === undefined) {
       return formatMessage(messages.selectedTotal, {selection: sourceText});
     }
     const selection = formatMessage(commonMessages.mediaCount, {
       filter: query.type,
-      count: summary.itemCount,
+      count,
     });
     return formatMessage(messages.selectedTotal, {selection});
   };

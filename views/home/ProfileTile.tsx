@@ -1,11 +1,9 @@
 import {useIntl} from 'react-intl';
-import {Image, StyleSheet, View} from 'react-native';
-import {Icon, type IconName} from '../../components/icons/Icon';
-import {commonMessages} from '../../components/messages';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/icons/Icon';
 import {Touchable} from '../../components/Touchable';
 import type {Profile} from '../../domain/profile';
 import {SIZES, useColors} from '../../helpers/theme';
-import {useMediaSummary} from '../../helpers/useMediaSummary';
 import {useServices} from '../../services/services';
 import {selectIsGatePassed} from '../../store/gate';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
@@ -16,56 +14,11 @@ import {
 import {openProfile} from '../../store/thunks/gate';
 import {messages} from './messages';
 import {TileLabel} from './TileLabel';
+import {TileCount, TileCover} from './TileMedia';
 
-interface TileContentProps {
+interface ProfileTileProps {
   profile: Profile;
   isLarge: boolean;
-}
-
-const TileIcon = ({name}: {name: IconName}) => (
-  <View style={styles.iconArea}>
-    <Icon name={name} size={48} />
-  </View>
-);
-
-const CoverContent = ({profile, isLarge}: TileContentProps) => {
-  const {formatMessage} = useIntl();
-  const {mediaLibrary} = useServices();
-  const {query, cloudDownload} = useStoreSelector(state =>
-    selectEffectiveSettings(state, profile.id),
-  );
-  const summary = useMediaSummary(query);
-  // The count includes cloud-only items, which are skipped while downloads are off.
-  const isCountExact =
-    cloudDownload === 'wifi' || !mediaLibrary.supportsCloudAssets;
-  const caption =
-    summary &&
-    formatMessage(commonMessages.mediaCount, {
-      filter: query.type,
-      count: summary.itemCount,
-    });
-
-  return (
-    <>
-      <TileIcon name="picture" />
-      {summary?.cover && (
-        <Image
-          source={{uri: summary.cover.thumbnailUri}}
-          style={StyleSheet.absoluteFill}
-          accessibilityIgnoresInvertColors
-          testID={`profile-cover-${summary.cover.id}`}
-        />
-      )}
-      <TileLabel
-        profile={profile}
-        isLarge={isLarge}
-        caption={isCountExact ? caption : undefined}
-      />
-    </>
-  );
-};
-
-interface ProfileTileProps extends TileContentProps {
   size: {width: number; height: number};
 }
 
@@ -73,11 +26,19 @@ export const ProfileTile = ({profile, isLarge, size}: ProfileTileProps) => {
   const {formatMessage} = useIntl();
   const dispatch = useStoreDispatch();
   const colors = useColors();
+  const {mediaLibrary} = useServices();
+  const {query, cloudDownload} = useStoreSelector(state =>
+    selectEffectiveSettings(state, profile.id),
+  );
   const isLocked = useStoreSelector(state =>
     selectIsProfileLocked(state, profile.id),
   );
   // Beneath the parent area, a cover would be queried again after every edit.
   const isCovered = useStoreSelector(selectIsGatePassed);
+  const showsMedia = !isLocked && !isCovered;
+  // The count includes cloud-only items, which are skipped while downloads are off.
+  const isCountExact =
+    cloudDownload === 'wifi' || !mediaLibrary.supportsCloudAssets;
 
   return (
     <Touchable
@@ -94,14 +55,13 @@ export const ProfileTile = ({profile, isLarge, size}: ProfileTileProps) => {
         {borderColor: profile.color, backgroundColor: colors.accentContainer},
       ]}
       testID="profile-tile">
-      {isLocked || isCovered ? (
-        <>
-          <TileIcon name={isLocked ? 'lock' : 'picture'} />
-          <TileLabel profile={profile} isLarge={isLarge} />
-        </>
-      ) : (
-        <CoverContent profile={profile} isLarge={isLarge} />
-      )}
+      <View style={styles.iconArea}>
+        <Icon name={isLocked ? 'lock' : 'picture'} size={48} />
+      </View>
+      {showsMedia && <TileCover query={query} />}
+      <TileLabel profile={profile} isLarge={isLarge}>
+        {showsMedia && isLarge && isCountExact && <TileCount query={query} />}
+      </TileLabel>
     </Touchable>
   );
 };

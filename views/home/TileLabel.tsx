@@ -1,3 +1,4 @@
+import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {PlayGlyph} from '../../components/icons/PlayGlyph';
@@ -5,14 +6,12 @@ import {ProfileAvatar} from '../../components/profile/ProfileAvatar';
 import type {Profile} from '../../domain/profile';
 import {FIXED_COLORS} from '../../helpers/theme';
 
-interface TileLabelProps {
+interface TileLabelProps extends PropsWithChildren {
   profile: Profile;
   isLarge: boolean;
-  /** Shown on a large tile only. */
-  caption?: string;
 }
 
-export const TileLabel = ({profile, isLarge, caption}: TileLabelProps) => (
+export const TileLabel = ({profile, isLarge, children}: TileLabelProps) => (
   <View style={[styles.strip, isLarge && styles.largeStrip]}>
     <ProfileAvatar
       name={profile.name}
@@ -26,11 +25,7 @@ export const TileLabel = ({profile, isLarge, caption}: TileLabelProps) => (
         numberOfLines={3}>
         {profile.name}
       </AppText>
-      {isLarge && caption && (
-        <AppText variant="caption" color="white">
-          {caption}
-        </AppText>
-      )}
+      {children}
     </View>
     {isLarge && (
       <View style={styles.playCircle}>

@@ -7,7 +7,7 @@ import {OwlMessage} from '../../components/OwlMessage';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {ALL_ASSETS_QUERY} from '../../domain/media';
-import {useMediaSummary} from '../../helpers/useMediaSummary';
+import {useItemCount} from '../../helpers/useItemCount';
 import {selectPermissionStatus} from '../../store/device';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {updateSettings} from '../../store/settings';
@@ -44,7 +44,7 @@ const NoAccessContent = ({canPrompt}: {canPrompt: boolean}) => {
 const LimitedAccessContent = () => {
   const {formatMessage} = useIntl();
   const dispatch = useStoreDispatch();
-  const summary = useMediaSummary(ALL_ASSETS_QUERY);
+  const count = useItemCount(ALL_ASSETS_QUERY);
 
   return (
     <ActionLayout>
@@ -53,10 +53,10 @@ const LimitedAccessContent = () => {
         title={formatMessage(messages.limitedTitle)}
         body={formatMessage(messages.limitedBody)}>
         <AppText variant="bodyBold" isCentered>
-          {summary
+          {count !== undefined
             ? formatMessage(commonMessages.mediaCount, {
                 filter: 'all',
-                count: summary.itemCount,
+                count,
               })
             : ' '}
         </AppText>

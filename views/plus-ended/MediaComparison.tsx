@@ -3,8 +3,8 @@ import {useIntl} from 'react-intl';
 import {type RowContent, RowLayout} from '../../components/forms/RowLayout';
 import {SettingsGroup} from '../../components/forms/SettingsGroup';
 import {commonMessages} from '../../components/messages';
+import {useItemCount} from '../../helpers/useItemCount';
 import {useAlbums} from '../../helpers/useLibraryData';
-import {useMediaSummary} from '../../helpers/useMediaSummary';
 import {useStoreSelector} from '../../store/hooks';
 import {selectDefaultProfile, selectProfiles} from '../../store/profiles';
 import {messages} from './messages';
@@ -17,10 +17,11 @@ const CountRow = ({
 }: RowContent & {albumIds: string[] | null}) => {
   const {formatMessage} = useIntl();
   const {filter} = useStoreSelector(selectDefaultProfile);
-  const summary = useMediaSummary({albumIds, type: filter});
+  const count = useItemCount({albumIds, type: filter});
   const valueText =
-    summary &&
-    formatMessage(commonMessages.itemCount, {count: summary.itemCount});
+    count === undefined
+      ? undefined
+      : formatMessage(commonMessages.itemCount, {count});
 
   return <RowLayout content={{...content, valueText}} />;
 };
