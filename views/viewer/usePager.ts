@@ -22,6 +22,7 @@ export const usePager = ({query, slideshowRandom}: EffectiveSettings) => {
   const swipe = useSwipeGesture({
     index,
     pageCount: entries.length,
+    isGrowing: !playlist.isComplete && status !== 'failed',
     onIndexChange: useCallback(
       (nextIndex: number) =>
         setSequence(current => entries[nextIndex]?.sequence ?? current),

@@ -1,4 +1,11 @@
-import {useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {
   clamp,
   Easing,
@@ -19,6 +26,8 @@ const OVERSCROLL_FACTOR = 0.25;
 interface SwipeOptions {
   index: number;
   pageCount: number;
+  /** More pages will follow `pageCount`. */
+  isGrowing: boolean;
   onIndexChange: (index: number) => void;
 }
 
@@ -30,6 +39,7 @@ interface SwipeOptions {
 export const useSwipeGesture = ({
   index,
   pageCount,
+  isGrowing,
   onIndexChange,
 }: SwipeOptions) => {
   const {width} = useSafeAreaFrame();
@@ -37,6 +47,8 @@ export const useSwipeGesture = ({
   const targetIndex = useSharedValue(index);
   const animatedPages = useSharedValue(index);
   const draggedPages = useSharedValue(0);
+  // Forward swipes that arrived before their page was loaded.
+  const deferredStepCount = useSharedValue(0);
   const scrollOffset = useSharedValue(-index * width);
   const swipeState = useSharedValue(IDLE_SWIPE);
   const reportedIndexRef = useRef(index);
@@ -61,13 +73,14 @@ export const useSwipeGesture = ({
     (nextIndex: number, isAnimated: boolean) => {
       'worklet';
       targetIndex.value = nextIndex;
+      deferredStepCount.value = 0;
       animatedPages.value += draggedPages.value;
       draggedPages.value = 0;
       animatedPages.value = isAnimated
         ? withTiming(nextIndex, PAGE_TIMING)
         : nextIndex;
     },
-    [targetIndex, animatedPages, draggedPages],
+    [targetIndex, deferredStepCount, animatedPages, draggedPages],
   );
 
   const reportIndex = useCallback(
@@ -95,12 +108,37 @@ export const useSwipeGesture = ({
     }
   }, [index, moveToIndex]);
 
+  const stepPages = useCallback(
+    (pageStep: number) => {
+      'worklet';
+      const stepCount =
+        pageStep < 0 ? pageStep : pageStep + deferredStepCount.value;
+      const requestedIndex = targetIndex.value + stepCount;
+      const nextIndex = clamp(requestedIndex, 0, pageCount - 1);
+      moveToIndex(nextIndex, true);
+      if (isGrowing && requestedIndex > nextIndex) {
+        deferredStepCount.value = requestedIndex - nextIndex;
+      }
+      scheduleOnRN(reportIndex, nextIndex);
+    },
+    [
+      deferredStepCount,
+      targetIndex,
+      pageCount,
+      isGrowing,
+      moveToIndex,
+      reportIndex,
+    ],
+  );
+
+  useEffect(() => {
+    if (pageCount > 0 && deferredStepCount.get() > 0) {
+      scheduleOnUI(stepPages, 0);
+    }
+  }, [pageCount, deferredStepCount, stepPages]);
+
   const gesture = useMemo(() => {
     const reportDrag = dragEvents.emit;
-    const getSteppedIndex = (pageStep: number) => {
-      'worklet';
-      return clamp(targetIndex.value + pageStep, 0, pageCount - 1);
-    };
 
     return createSwipeGesture(swipeState, {
       onDragStart: () => {
@@ -110,14 +148,12 @@ export const useSwipeGesture = ({
       onDragMove: translation => {
         'worklet';
         const pages = -translation / pageWidth.value;
-        const isAtEdge =
-          getSteppedIndex(Math.sign(pages)) === targetIndex.value;
+        const isAtEdge = targetIndex.value === (pages > 0 ? pageCount - 1 : 0);
         draggedPages.value = isAtEdge ? pages * OVERSCROLL_FACTOR : pages;
       },
       onDragEnd: pageStep => {
         'worklet';
-        moveToIndex(getSteppedIndex(pageStep), true);
-        scheduleOnRN(reportIndex, targetIndex.value);
+        stepPages(pageStep);
         scheduleOnRN(reportDrag);
       },
     });
@@ -128,8 +164,7 @@ export const useSwipeGesture = ({
     pageWidth,
     pageCount,
     dragEvents,
-    moveToIndex,
-    reportIndex,
+    stepPages,
   ]);
 
   const cancelSwipe = useCallback(() => {
