@@ -74,14 +74,14 @@ export const launchViewer = async ({profile, assets, ...preset} = {}) => {
   return app;
 };
 
-const swipeBy = async translation => {
+export const swipeBy = async (translation, moveTranslation = translation) => {
   const {handlers} = getByGestureTestId('swipe');
   const sendTouch = (handler, absoluteX) =>
     handler({changedTouches: [{id: 0, absoluteX}]}, GESTURE_MANAGER);
 
   await performAction(() => {
     sendTouch(handlers.onTouchesDown, 160);
-    sendTouch(handlers.onTouchesMove, 160 + translation);
+    sendTouch(handlers.onTouchesMove, 160 + moveTranslation);
     sendTouch(handlers.onTouchesUp, 160 + translation);
   });
   await advanceTime(PAGE_ANIMATION_MS);

@@ -72,6 +72,8 @@ export const createSwipeGesture = (
       updateGesture(manager, movePointers(swipeState.value, changedTouches), 0);
     })
     .onTouchesUp(({changedTouches}, manager) => {
+      // Under load, a flick's movement can arrive only with its release.
+      updateGesture(manager, movePointers(swipeState.value, changedTouches), 0);
       const dragPointer = getDragPointer(swipeState.value);
       const next = removePointers(swipeState.value, changedTouches);
       updateGesture(manager, next, dragPointer ? getPageStep(dragPointer) : 0);

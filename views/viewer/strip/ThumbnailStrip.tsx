@@ -27,6 +27,7 @@ export const ThumbnailStrip = ({
   const {width} = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<PlaylistEntry>>(null);
+  const contentWidthRef = useRef(0);
 
   const centerCurrentItem = useCallback(
     (animated: boolean) =>
@@ -40,6 +41,16 @@ export const ThumbnailStrip = ({
   useEffect(() => {
     centerCurrentItem(!isMotionReduced);
   }, [centerCurrentItem, isMotionReduced, width]);
+
+  // Any other growth comes from scrolling the strip, which must not jump back.
+  const handleContentSizeChange = (contentWidth: number) => {
+    const wasOutOfRange =
+      contentWidthRef.current < currentIndex * THUMBNAIL_CELL.width + width - 1;
+    contentWidthRef.current = contentWidth;
+    if (wasOutOfRange) {
+      centerCurrentItem(false);
+    }
+  };
 
   return (
     <FadeIn style={styles.strip} testID="strip">
@@ -64,6 +75,7 @@ export const ThumbnailStrip = ({
           paddingHorizontal: (width - THUMBNAIL_CELL.width) / 2,
         }}
         onLoad={() => centerCurrentItem(false)}
+        onContentSizeChange={handleContentSizeChange}
         onEndReached={onEndReached}
       />
     </FadeIn>

@@ -4,6 +4,7 @@ import {
   getCurrentAssetId,
   launchViewer,
   swipeBack,
+  swipeBy,
   swipeForward,
 } from '../../support/viewer';
 
@@ -41,4 +42,10 @@ describe('20 swipes past the loaded items of a slow library', () => {
     await completeQueries();
     expect(getCurrentAssetId()).toBe(expectedId);
   });
+});
+
+test('a swipe whose movement arrives only with its release moves one page', async () => {
+  await launchViewer({assets: createAssets(3)});
+  await swipeBy(-120, 0);
+  expect(getCurrentAssetId()).toBe('asset-1');
 });
