@@ -16,10 +16,14 @@
   src: url('@ant-design/icons-react-native/fonts/antoutline.ttf');
 }
 
+/* A swipe to the right must not navigate the browser back. */
+html {
+  overscroll-behavior: none;
+}
+
 body {
   margin: 0;
   background: #0f0d1a;
-  overscroll-behavior: none;
 }
 
 .screen {
